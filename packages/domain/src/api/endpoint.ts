@@ -1,0 +1,9 @@
+import type { z } from 'zod';
+
+/** The contract of one callable function, shared by the server and the app. */
+export interface Endpoint {
+  request: z.ZodType;
+  response: z.ZodType;
+  /** The function's server timeout. The client waits slightly longer. */
+  timeoutSeconds: number;
+}
