@@ -1,0 +1,31 @@
+import {
+  endpoints,
+  type EndpointName,
+  type EndpointRequest,
+  type EndpointResponse,
+} from '@snaptill/domain';
+import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/v2/https';
+import { z } from 'zod';
+
+import { ApiError } from './ApiError';
+
+export type Callable = CallableFunction<unknown, Promise<unknown>>;
+
+/** Defines the callable `name`: checks authentication, parses the request, then runs `handle`. */
+export function defineCallable<Name extends EndpointName>(
+  name: Name,
+  handle: (uid: string, request: EndpointRequest<Name>) => Promise<EndpointResponse<Name>>,
+  options: CallableOptions = {},
+): Callable {
+  const { request, response, timeoutSeconds } = endpoints[name];
+  return onCall({ timeoutSeconds, ...options }, async ({ auth, data }) => {
+    if (!auth) throw new ApiError('unauthenticated', `${name} requires a signed-in user`);
+
+    const parsed = request.safeParse(data);
+    if (!parsed.success) throw new ApiError('invalid_request', z.prettifyError(parsed.error));
+
+    const result = response.parse(await handle(auth.uid, parsed.data as EndpointRequest<Name>));
+    // The callable protocol encodes undefined as null, which optional fields do not accept.
+    return JSON.parse(JSON.stringify(result)) as unknown;
+  });
+}

@@ -1,0 +1,10 @@
+export type SyncErrorCode =
+  | 'storage_failed'
+  | 'write_refused'
+  | 'duplicate_sku'
+  | 'duplicate_barcode'
+  | 'product_deleted'
+  | 'product_limit_reached'
+  | 'duplicate_tax_name'
+  | 'tax_limit_reached'
+  | 'currency_exponent_differs';
