@@ -4,6 +4,7 @@ import {
   type EndpointRequest,
   type EndpointResponse,
 } from '@snaptill/domain';
+import type { DecodedIdToken } from 'firebase-admin/auth';
 import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 
@@ -14,7 +15,11 @@ export type Callable = CallableFunction<unknown, Promise<unknown>>;
 /** Defines the callable `name`: checks authentication, parses the request, then runs `handle`. */
 export function defineCallable<Name extends EndpointName>(
   name: Name,
-  handle: (uid: string, request: EndpointRequest<Name>) => Promise<EndpointResponse<Name>>,
+  handle: (
+    uid: string,
+    request: EndpointRequest<Name>,
+    idToken: DecodedIdToken,
+  ) => Promise<EndpointResponse<Name>>,
   options: CallableOptions = {},
 ): Callable {
   const { request, response, timeoutSeconds } = endpoints[name];
@@ -24,7 +29,9 @@ export function defineCallable<Name extends EndpointName>(
     const parsed = request.safeParse(data);
     if (!parsed.success) throw new ApiError('invalid_request', z.prettifyError(parsed.error));
 
-    const result = response.parse(await handle(auth.uid, parsed.data as EndpointRequest<Name>));
+    const result = response.parse(
+      await handle(auth.uid, parsed.data as EndpointRequest<Name>, auth.token),
+    );
     // The callable protocol encodes undefined as null, which optional fields do not accept.
     return JSON.parse(JSON.stringify(result)) as unknown;
   });

@@ -54,6 +54,7 @@ export const accountEndpoints = {
 
 export type AccountErrorReason =
   | 'profile_missing'
+  | 'account_deleted'
   | 'tax_in_use'
   | 'payment_unresolved'
   | 'no_snaps'

@@ -2,6 +2,7 @@ import type { AccountErrorReason } from '@snaptill/domain';
 
 export const accountErrors: Record<AccountErrorReason, string> = {
   profile_missing: "Your account isn't set up yet. Sign out, then sign in again.",
+  account_deleted: 'This account was deleted. Sign out, then sign in to start a new one.',
   tax_in_use: "This tax is on past sales, so it can't be deleted. Turn it off instead.",
   payment_unresolved: "A card payment or refund isn't confirmed yet. Check it in Sales first.",
   no_snaps: "You're out of snaps.",

@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+import { bundleProductionFunctions, FUNCTIONS_DIRECTORY } from './bundleFunctions';
+
+void bundleProductionFunctions(path.join(FUNCTIONS_DIRECTORY, 'dist'));

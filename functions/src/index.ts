@@ -1,0 +1,4 @@
+import { createFunctions } from './createFunctions';
+import { initializeAdmin } from './shared/initializeAdmin';
+
+export = createFunctions(initializeAdmin());
