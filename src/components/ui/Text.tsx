@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { typography, useTheme, type ColorName, type TextVariant } from '../../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Gives digits equal widths, so that amounts line up and do not jitter. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
+  );
+}

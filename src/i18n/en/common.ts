@@ -1,0 +1,60 @@
+import type { AmountErrorReason } from '@snaptill/domain';
+
+const amountErrors: Record<AmountErrorReason, string> = {
+  empty: 'Enter a price.',
+  negative: "The amount can't be negative.",
+  not_a_number: 'Enter a number, like {{example}}.',
+  too_many_decimals: 'Too many decimals. Enter it like {{example}}.',
+  too_large: 'The most you can enter is {{maximum}}.',
+  other_currency: 'Enter the amount in {{currency}}.',
+};
+
+export const common = {
+  appName: 'Snaptill',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  openSettings: 'Open Settings',
+  optional: 'Optional',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  tooLong: 'Use {{count}} characters or fewer.',
+  amountErrors,
+  decrease: 'Decrease {{name}}',
+  increase: 'Increase {{name}}',
+  quantityOf: 'Quantity of {{name}}: {{value}}',
+  subtotal: 'Subtotal (excl. tax)',
+  total: 'Total',
+  loadFailed: "Couldn't load this",
+  offlineHint: 'Check your connection, then try again.',
+  discard: {
+    title: 'Discard changes?',
+    message: "What you've entered won't be saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  connection: { online: 'Online', offline: 'Offline', pending: '{{count, number}} to sync' },
+  tabs: {
+    Inventory: 'Inventory',
+    Checkout: 'Checkout',
+    Sales: 'Sales',
+    Profile: 'Profile',
+    cartCount_one: '{{count}} item in the cart',
+    cartCount_other: '{{count}} items in the cart',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your cart and your edits are safe on this phone.',
+    action: 'Reopen Snaptill',
+  },
+  configuration: {
+    title: "Snaptill isn't set up",
+    message: 'This build is missing settings. Send the list below to whoever provided the app.',
+  },
+};
