@@ -1,0 +1,25 @@
+/** Receipt wording lives here, not in the app's translations, because the server also renders it. */
+export const RECEIPT_LABELS = {
+  receipt: 'Receipt',
+  subtotal: 'Subtotal (excl. tax)',
+  total: 'Total',
+  paymentMethod: 'Payment',
+  card: 'Card',
+  cash: 'Cash',
+  reference: 'Reference',
+  tendered: 'Cash received',
+  change: 'Change',
+  refund: 'Refund',
+  includedTax: 'Includes',
+  refundedTotal: 'Total refunded',
+  remainder: 'Total after refunds',
+  thanks: 'Thank you!',
+  saleStatus: {
+    draft: 'Not paid',
+    awaiting_payment: 'Awaiting payment',
+    paid: 'Paid',
+    declined: 'Declined',
+    cancelled: 'Cancelled',
+  },
+  refundStatus: { partial: 'Partly refunded', full: 'Refunded' },
+} as const;
