@@ -1,0 +1,3 @@
+export * from './BarcodeScannerModal';
+export * from './CameraPermissionGate';
+export * from './Viewfinder';
