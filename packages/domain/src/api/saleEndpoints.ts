@@ -99,6 +99,7 @@ export type SaleErrorReason =
   | 'terminal_not_paired'
   | 'terminal_not_assigned'
   | 'order_changed'
+  | 'payment_in_progress'
   | 'sale_not_paid'
   | 'refund_exceeds_sale'
   | 'refund_pending';

@@ -39,6 +39,8 @@ export const refundSchema = z.object({
   totalMinor: amountSchema,
   currency: currencySchema,
   paymentMethod: paymentMethodSchema,
+  /** The terminal that was asked to reverse the charge. Absent if no request was needed or possible. */
+  terminalId: idSchema.optional(),
   restock: z.boolean(),
   createdAt: timestampSchema,
   utcOffsetMinutes: utcOffsetSchema,

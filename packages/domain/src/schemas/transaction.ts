@@ -48,11 +48,24 @@ export const declineReasonSchema = z.enum([
 ]);
 export type DeclineReason = z.infer<typeof declineReasonSchema>;
 
+/** The terminal's identifier of a charge. A reversal needs both fields, exactly as received. */
+export const chargeReferenceSchema = z.object({ id: z.string(), timestamp: z.string() });
+export type ChargeReference = z.infer<typeof chargeReferenceSchema>;
+
 export const paymentAttemptSchema = z.object({
   id: idSchema,
   terminalId: idSchema,
-  status: z.enum(['open', 'approved', 'declined', 'reversing', 'reversed']),
+  /**
+   * `open` and `reversing` are unresolved. `not_reversed` is a charge that does not pay the sale
+   * and that the seller was asked to return on the terminal itself.
+   */
+  status: z.enum(['open', 'approved', 'declined', 'reversing', 'reversed', 'not_reversed']),
   startedAt: timestampSchema,
+  reference: chargeReferenceSchema.optional(),
+  /** Number of reversal requests started for this charge. */
+  reversalCount: z.int().positive().optional(),
+  /** Start of the latest reversal request, while its outcome is unknown. */
+  reversalStartedAt: timestampSchema.optional(),
 });
 export type PaymentAttempt = z.infer<typeof paymentAttemptSchema>;
 

@@ -1,0 +1,39 @@
+import { toMajorUnits } from '@snaptill/domain';
+
+import type { PaymentTerminal } from '../../sales/PaymentTerminal';
+import { postMessage, type NexoConfig } from './postMessage';
+import {
+  buildAbortMessage,
+  buildDiagnosisMessage,
+  buildRequestMessage,
+  buildStatusMessage,
+} from './requests';
+import { parseDiagnosisResponse, parseResponse, parseStatusResponse } from './responses';
+
+/** The protocol's amounts are below this many major units. */
+const AMOUNT_LIMIT = 100_000_000;
+
+/** Returns a `PaymentTerminal` that speaks nexo Sale-to-POI JSON, in its synchronous form. */
+export function createNexoTerminal(config: NexoConfig): PaymentTerminal {
+  return {
+    async getStatus(terminalId) {
+      return parseDiagnosisResponse(await postMessage(config, buildDiagnosisMessage(terminalId)));
+    },
+    async sendRequest(request, signal) {
+      if (toMajorUnits(request.amountMinor ?? 0, request.currency) >= AMOUNT_LIMIT) {
+        return { type: 'declined', reason: 'terminal_error' };
+      }
+      return parseResponse(
+        request,
+        await postMessage(config, buildRequestMessage(request), signal),
+      );
+    },
+    async queryOutcome(request) {
+      const body = await postMessage(config, buildStatusMessage(request, config.saleId));
+      return parseStatusResponse(request, body);
+    },
+    async abortPayment(request) {
+      await postMessage(config, buildAbortMessage(request, config.saleId));
+    },
+  };
+}

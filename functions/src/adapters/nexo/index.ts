@@ -1,0 +1,2 @@
+export { createNexoTerminal } from './createNexoTerminal';
+export type { NexoConfig } from './postMessage';

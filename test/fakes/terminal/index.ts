@@ -1,0 +1,3 @@
+export { assignTerminal } from '../../../functions/src/sales/terminals/assignments';
+export * from './client';
+export * from './server';
