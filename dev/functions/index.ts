@@ -1,4 +1,5 @@
 import { createFunctions } from '../../functions/src/createFunctions';
 import { initializeAdmin } from '../../functions/src/shared/initializeAdmin';
+import * as devServices from './devServices';
 
-export = createFunctions(initializeAdmin());
+export = createFunctions({ ...initializeAdmin(), ...devServices });

@@ -7,15 +7,16 @@ export interface FakeServer {
   close(): Promise<void>;
 }
 
-/** Serves `listener` on the loopback interface. A `port` of 0 selects a free port. */
+/** Serves `listener` on `host`. A `port` of 0 selects a free port. */
 export async function startHttpServer(
   listener: RequestListener,
   port: number,
+  host = '127.0.0.1',
 ): Promise<FakeServer> {
-  const server = createServer(listener).listen(port, '127.0.0.1');
+  const server = createServer(listener).listen(port, host);
   await once(server, 'listening');
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${host}:${(server.address() as AddressInfo).port}`,
     async close() {
       server.close();
       server.closeAllConnections();

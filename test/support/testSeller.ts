@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { EndpointName, EndpointRequest, EndpointResponse } from '@snaptill/domain';
 
-import { getAdminAuth, getStackVariable } from './emulator';
+import { PROJECT_ID } from '../../dev/stack/addresses';
+import { currentStack } from '../../dev/stack/currentStack';
+import { getAdminAuth } from './emulator';
 
 export interface TestSeller {
   uid: string;
@@ -31,8 +33,7 @@ export async function callFunction<Name extends EndpointName>(
   request: EndpointRequest<Name>,
   idToken?: string,
 ): Promise<EndpointResponse<Name>> {
-  const host = getStackVariable('FUNCTIONS_EMULATOR_HOST');
-  const url = `http://${host}/${getStackVariable('GCLOUD_PROJECT')}/us-central1/${name}`;
+  const url = `${currentStack.urls.functions}/${PROJECT_ID}/us-central1/${name}`;
   const response = await postJson(url, { data: request }, idToken);
   const { result, error } = (await response.json()) as CallableBody;
   if (error) {
@@ -48,9 +49,8 @@ export async function createTestUser(
 ): Promise<TestSeller> {
   const auth = getAdminAuth();
   const { uid } = await auth.createUser(identity);
-  const host = getStackVariable('FIREBASE_AUTH_EMULATOR_HOST');
   const response = await postJson(
-    `http://${host}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`,
+    `${currentStack.urls.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`,
     { token: await auth.createCustomToken(uid), returnSecureToken: true },
   );
   const { idToken } = (await response.json()) as { idToken: string };

@@ -28,7 +28,7 @@ const completionRequestSchema = z.object({
 });
 
 function hashPhoto(photoBase64: string): string {
-  return createHash('sha256').update(photoBase64).digest('hex');
+  return createHash('sha256').update(photoBase64, 'base64').digest('hex');
 }
 
 function sendReply(response: Response, mode: RecognizerMode, suggestion: ProductSuggestion): void {

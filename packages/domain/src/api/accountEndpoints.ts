@@ -73,4 +73,5 @@ export type AccountErrorReason =
   | 'purchase_unverified'
   | 'email_unconfigured'
   | 'email_limit_reached'
+  | 'email_in_progress'
   | 'email_failed';

@@ -21,5 +21,6 @@ export const accountErrors: Record<AccountErrorReason, string> = {
   purchase_unverified: "We couldn't reach the store. Your snaps will arrive once it answers.",
   email_unconfigured: "Email isn't set up yet. Share the receipt instead.",
   email_limit_reached: "You've sent today's limit of 500 receipts. Share the receipt instead.",
+  email_in_progress: "We're still sending this receipt. Try again in a moment.",
   email_failed: "The email couldn't be sent. Check the address and try again.",
 };

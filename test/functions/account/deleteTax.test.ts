@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+
+import { getAdminFirestore } from '../../support/emulator';
+import { createTestSeller } from '../../support/testSeller';
+import { listOwned, recordSale } from './support';
+
+const db = getAdminFirestore();
+
+async function addTax({ uid }) {
+  const taxId = randomUUID();
+  await db.doc(`taxes/${taxId}`).set({ id: taxId, ownerId: uid, name: 'VAT', ratePct: 20 });
+  await db.collection('taxNameReservations').add({ ownerId: uid, taxId });
+  return taxId;
+}
+
+it('deletes only the given tax and its name reservation', async () => {
+  const seller = await createTestSeller();
+  const [taxId, keptTaxId] = [await addTax(seller), await addTax(seller)];
+
+  await seller.call('deleteTax', { taxId });
+
+  expect(await listOwned('taxes', seller)).toMatchObject([{ id: keptTaxId }]);
+  expect(await listOwned('taxNameReservations', seller)).toMatchObject([{ taxId: keptTaxId }]);
+});
+
+it('succeeds when repeated', async () => {
+  const seller = await createTestSeller();
+  const taxId = await addTax(seller);
+  await seller.call('deleteTax', { taxId });
+
+  expect(await seller.call('deleteTax', { taxId })).toEqual({});
+});
+
+it('refuses a tax that a sale references', async () => {
+  const seller = await createTestSeller();
+  const taxId = await addTax(seller);
+  await recordSale(seller, { taxSnapshot: [{ taxId, name: 'VAT', ratePct: 20 }] });
+
+  await expect(seller.call('deleteTax', { taxId })).rejects.toMatchObject({ reason: 'tax_in_use' });
+  expect(await listOwned('taxes', seller)).toHaveLength(1);
+});
+
+it("refuses another seller's tax", async () => {
+  const [owner, otherSeller] = [await createTestSeller(), await createTestSeller()];
+  const taxId = await addTax(owner);
+
+  await expect(otherSeller.call('deleteTax', { taxId })).rejects.toMatchObject({
+    reason: 'not_found',
+  });
+  expect(await listOwned('taxes', owner)).toHaveLength(1);
+});
