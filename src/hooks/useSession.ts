@@ -21,8 +21,8 @@ export function useSessionStore<Name extends StoreName, Slice>(
   name: Name,
   select: (state: ExtractState<SellerSession[Name]>) => Slice,
 ): Slice {
-  const store: unknown = useSession()[name];
-  return useStore(store as StoreApi<ExtractState<SellerSession[Name]>>, select);
+  const store: StoreApi<unknown> = useSession()[name] as never;
+  return useStore(store, select as (state: unknown) => Slice);
 }
 
 export function useIsOnline(): boolean {

@@ -14,6 +14,7 @@ void i18n.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
+  showSupportNotice: false,
   // React Native renders strings as text, so HTML escaping would show up in product names.
   interpolation: { escapeValue: false },
 });

@@ -17,5 +17,6 @@ export * from './schemas/tax';
 export * from './schemas/terminal';
 export * from './schemas/transaction';
 export * from './tax/computeOrderTotals';
+export * from './tax/parseRate';
 export * from './tax/productTaxes';
 export * from './tax/splitPrice';

@@ -16,6 +16,10 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
+interface ConfirmRequest extends Confirmation {
+  resolve(isConfirmed: boolean): void;
+}
+
 type Confirm = (confirmation: Confirmation) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm | undefined>(undefined);
@@ -27,17 +31,21 @@ export function useConfirm(): Confirm {
   return confirm;
 }
 
+/** Shows one confirmation at a time, in the order of the requests. */
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
-  const [request, setRequest] = useState<Confirmation & { resolve(isConfirmed: boolean): void }>();
+  const [requests, setRequests] = useState<ConfirmRequest[]>([]);
+  const [request] = requests;
 
   const confirm = useCallback<Confirm>((confirmation) => {
     Keyboard.dismiss();
-    return new Promise((resolve) => setRequest({ ...confirmation, resolve }));
+    return new Promise((resolve) =>
+      setRequests((queued) => [...queued, { ...confirmation, resolve }]),
+    );
   }, []);
 
   const answer = (isConfirmed: boolean): void => {
     request?.resolve(isConfirmed);
-    setRequest(undefined);
+    setRequests((queued) => queued.filter((other) => other !== request));
   };
 
   return (

@@ -29,3 +29,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-camera', () => require('./mocks/expoCamera'));
 jest.mock('expo-video', () => require('./mocks/expoVideo'));
 jest.mock('expo-image-picker', () => require('./mocks/expoImagePicker'));
+jest.mock('react-native/Libraries/Utilities/BackHandler', () => require('./mocks/backHandler'));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));

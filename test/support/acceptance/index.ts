@@ -1,0 +1,4 @@
+export * from './actions';
+export * from './createShop';
+export * from './createTestDevice';
+export * from './launchApp';
