@@ -18,7 +18,7 @@ export interface ConnectionState {
   pendingCount: number;
   /** Throws `offline` unless `isOnline`. Every online-only action starts with it. */
   assertOnline(): void;
-  /** Resolves once the outbox is empty. Rejects with `offline`. */
+  /** Resolves once the outbox is empty, but for cash sales that the server refuses. Rejects with `offline`. */
   flushOutbox(): Promise<void>;
 }
 
@@ -44,6 +44,8 @@ export interface TaxesState {
 export interface ProductChange {
   input: ProductInput;
   original?: Product;
+  /** The id for a new product. If that product exists, the change does nothing. */
+  productId?: string;
 }
 
 export interface CatalogState {

@@ -6,6 +6,7 @@ export {
   upsertProduct,
 } from './catalogIndex';
 export { findProductByBarcode, findProductByCode, findProductBySku } from './codeIndex';
+export * from './documents';
 export * from './findProducts';
 export * from './normalize';
 export * from './stock';

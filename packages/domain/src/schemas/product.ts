@@ -40,3 +40,12 @@ export const productSchema = productInputSchema.extend({
   updatedAt: timestampSchema,
 });
 export type Product = z.infer<typeof productSchema>;
+
+/** What remains of a deleted product, so that other devices learn of the deletion. */
+export const productTombstoneSchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  isDeleted: z.literal(true),
+  updatedAt: timestampSchema,
+});
+export type ProductTombstone = z.infer<typeof productTombstoneSchema>;

@@ -1,0 +1,63 @@
+import type { StoreApi } from 'zustand';
+
+import { Checkpointer } from '../../services/sync/Checkpointer';
+import type { ProductPage } from '../../services/sync/SyncServer';
+import { buildMirrorFailedNotice } from './notices';
+import type { CatalogState } from './states';
+import { subscribeWhileOnline, type SyncContext } from './SyncContext';
+
+/** Keeps the mirror current and stored, and reports the first sync. Returns a restart function. */
+export function startProductSync(context: SyncContext, store: StoreApi<CatalogState>): () => void {
+  const { localCatalog, server } = context;
+  const { mirror } = localCatalog;
+
+  const checkpointer = new Checkpointer(localCatalog, () =>
+    context.notify(buildMirrorFailedNotice()),
+  );
+  context.onDispose(() => checkpointer.stop());
+  localCatalog.subscribe(({ hasOutboxChanged }) => {
+    const isDrained = hasOutboxChanged && localCatalog.outbox.getPendingCount() === 0;
+    if (isDrained) void checkpointer.saveNow();
+    else checkpointer.requestSave();
+  });
+
+  let isCountRequested = false;
+
+  function updateFirstSync(changes: Partial<CatalogState['firstSync']>): void {
+    const { firstSync } = store.getState();
+    if (firstSync.status !== 'ready') store.setState({ firstSync: { ...firstSync, ...changes } });
+  }
+
+  function requestTotalCount(): void {
+    if (isCountRequested) return;
+    isCountRequested = true;
+    server.countProducts().then(
+      (totalCount) => updateFirstSync({ totalCount }),
+      () => (isCountRequested = false),
+    );
+  }
+
+  function receivePage({ records, cursor, isLast }: ProductPage): void {
+    const wasComplete = mirror.isComplete;
+    mirror.advance(cursor, isLast);
+    localCatalog.receive(records);
+    if (wasComplete) return;
+
+    updateFirstSync({ status: 'loading', loadedCount: mirror.getRecordCount() });
+    if (isLast) void checkpointer.saveNow().then(() => updateFirstSync({ status: 'ready' }));
+    else requestTotalCount();
+  }
+
+  function reportFailure(): void {
+    updateFirstSync({ status: 'failed' });
+  }
+
+  return subscribeWhileOnline(
+    context,
+    () => {
+      updateFirstSync({ status: 'loading' });
+      return server.subscribeToProducts(mirror.cursor, receivePage, reportFailure);
+    },
+    reportFailure,
+  );
+}
