@@ -64,8 +64,8 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['**/*.js'],
-    languageOptions: { sourceType: 'commonjs' },
+    // A jest.mock factory cannot use imports.
+    files: ['**/*.js', '**/*.test.tsx'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

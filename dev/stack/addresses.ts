@@ -20,6 +20,7 @@ const DEV_PORTS = {
   fakeSmtp: 8095,
   // The Firebase CLI opens these for its own use.
   emulatorHub: 4400,
+  emulatorLogging: 4500,
   firestoreWebSocket: 9150,
   eventarc: 9299,
   tasks: 9499,

@@ -26,6 +26,7 @@ function buildFirebaseConfig({ stack: { ports }, bindHost }: StackContext): unkn
       firestore: { host: bindHost, port: ports.firestore, websocketPort: ports.firestoreWebSocket },
       functions: { host: bindHost, port: ports.functions },
       hub: { host: LOOPBACK_HOST, port: ports.emulatorHub },
+      logging: { host: LOOPBACK_HOST, port: ports.emulatorLogging },
       eventarc: { host: LOOPBACK_HOST, port: ports.eventarc },
       tasks: { host: LOOPBACK_HOST, port: ports.tasks },
       ui: { enabled: false },
@@ -63,6 +64,8 @@ export function startEmulators(context: StackContext): Promise<Service> {
     ...getStackEnvironment(stack),
     ...isolateFirebaseCli(outputDirectory, stack.name),
     FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    // Lists the functions through a file instead of a server on a random port of every interface.
+    FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   };
   if (stack.name === 'dev') {
     mkdirSync(DATA_DIRECTORY, { recursive: true });

@@ -18,6 +18,8 @@ export interface ProcessOptions {
   logPath: string;
   /** Output that shows that the process accepts requests. */
   readyPattern: RegExp;
+  /** Also prints the output that follows `readyPattern`. */
+  printsOutputWhenReady?: boolean;
   /** Aborting stops a process that is not ready yet. */
   signal: AbortSignal;
   /** Called if the process exits after it was ready and before `close`. */
@@ -78,6 +80,10 @@ export async function startProcess(options: ProcessOptions): Promise<Service> {
   } catch (error) {
     await close();
     throw error;
+  }
+  if (options.printsOutputWhenReady) {
+    child.stdout.pipe(process.stdout);
+    child.stderr.pipe(process.stderr);
   }
   void exited.then(() => isClosing || options.onCrash(exitError));
   return { close };

@@ -1,0 +1,58 @@
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import {
+  browserLocalPersistence,
+  OAuthProvider,
+  signInWithCredential,
+  type Auth,
+} from 'firebase/auth';
+import { createElement } from 'react';
+import { TextInput } from 'react-native';
+
+import { App } from '../../src/App';
+import { createDevice } from '../../src/services/device/createDevice';
+import { DEV_PROVIDER_ID } from '../accounts/devOidcConfig';
+import { createBrowserCsvFiles } from '../standIns/csv/createBrowserCsvFiles';
+import { createBrowserPdfSharer } from '../standIns/pdf/createBrowserPdfSharer';
+import { createBrowserPhotoStore } from '../standIns/photos/createBrowserPhotoStore';
+import { createDevServices } from './createDevServices';
+import { findStack } from './findStack';
+
+/** Shows the app at a phone's width, and hides the focus ring that a phone's text fields lack. */
+const PREVIEW_STYLE = `
+  input, textarea { outline: none; }
+  @media (min-width: 600px) {
+    body { background: #0f172a; max-width: 420px; margin: 0 auto; transform: translateZ(0); }
+  }`;
+
+async function explainBrowserSettings(): Promise<void> {
+  window.alert('On a phone this opens Settings. Here, allow the camera in the site settings.');
+}
+
+/** `?account=<uid>` skips the sign-in page. The Auth emulator accepts an unsigned JSON ID token. */
+async function signInFromUrl(auth: Auth): Promise<void> {
+  const uid = new URLSearchParams(location.search).get('account');
+  if (!uid) return;
+  history.replaceState(undefined, '', location.pathname);
+  const idToken = JSON.stringify({ sub: uid });
+  await signInWithCredential(auth, new OAuthProvider(DEV_PROVIDER_ID).credential({ idToken }));
+}
+
+export async function startInBrowser(): Promise<void> {
+  // In the sign-in popup, this passes the redirect to the window that opened it.
+  if (maybeCompleteAuthSession().type === 'success') return;
+
+  document.head.insertAdjacentHTML('beforeend', `<style>${PREVIEW_STYLE}</style>`);
+  // BottomSheetTextInput calls this, and react-native-web has only its predecessor.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  const services = createDevServices(findStack(location.host), {
+    persistence: browserLocalPersistence,
+    device: { ...createDevice(), openSettings: explainBrowserSettings },
+    photos: await createBrowserPhotoStore(),
+    csvFiles: createBrowserCsvFiles(),
+    pdfSharer: createBrowserPdfSharer(),
+  });
+  await signInFromUrl(services.firebase.auth);
+  registerRootComponent(() => createElement(App, { services }));
+}

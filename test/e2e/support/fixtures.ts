@@ -1,0 +1,49 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { LOOPBACK_HOST } from '../../../dev/stack/addresses';
+import { currentStack } from '../../../dev/stack/currentStack';
+import { createFakeTerminalClient, type FakeTerminalClient } from '../../fakes/terminal/client';
+import { createSeller, type Seller, type ShopKind } from './createSeller';
+
+/** Metro can take this long to build the first bundle. */
+const LAUNCH_TIMEOUT_MS = 90_000;
+
+export interface Fixtures {
+  /** Creates a seller, runs `prepare`, and opens the app as that seller, without the sign-in page. */
+  signIn(shopKind: ShopKind, prepare?: (seller: Seller) => Promise<unknown>): Promise<Seller>;
+  terminal: FakeTerminalClient;
+}
+
+export function getTab(page: Page, name: string) {
+  return page.getByRole('tab', { name });
+}
+
+export const test = base.extend<Fixtures>({
+  async context({ context }, use) {
+    await context.route(
+      ({ protocol, hostname }) => protocol.startsWith('http') && hostname !== LOOPBACK_HOST,
+      (route) => route.abort(),
+    );
+    // Leaves Metro's sockets unconnected, so that a saved file does not reload the page mid-test.
+    await context.routeWebSocket(/.*/, () => {});
+
+    const uncaughtErrors: Error[] = [];
+    context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+    await use(context);
+    expect(uncaughtErrors, 'uncaught errors in the page').toEqual([]);
+  },
+
+  async signIn({ page }, use) {
+    await use(async (shopKind, prepare) => {
+      const seller = await createSeller(shopKind);
+      await prepare?.(seller);
+      await page.goto(`/?account=${seller.uid}`);
+      await getTab(page, 'Inventory').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+      return seller;
+    });
+  },
+
+  terminal: createFakeTerminalClient(currentStack.urls.fakeTerminal),
+});
+
+export { expect };
