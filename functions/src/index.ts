@@ -1,7 +1,11 @@
+import { setGlobalOptions } from 'firebase-functions/v2/options';
+
 import { createFunctions } from './createFunctions';
 import * as productionServices from './productionServices';
-import { secrets } from './settings';
+import { secrets, settings } from './settings';
 import { initializeAdmin } from './shared/initializeAdmin';
+
+setGlobalOptions({ region: settings.region });
 
 export = createFunctions(
   { ...initializeAdmin(), ...productionServices },

@@ -11,6 +11,7 @@ function defineOptionalString(name: string): StringParam {
 
 // functions/.env.example and docs/deployment.md describe these.
 export const settings = {
+  region: defineString('DEPLOY_REGION', { default: 'us-central1' }),
   terminalUrl: defineOptionalString('TERMINAL_URL'),
   terminalAuthHeader: defineString('TERMINAL_AUTH_HEADER', { default: 'X-API-Key' }),
   terminalSaleId: defineString('TERMINAL_SALE_ID', { default: 'snaptill' }),

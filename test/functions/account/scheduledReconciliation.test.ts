@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import '../../../dev/stack/setUpEnvironment';
+import * as devServices from '../../../dev/functions/devServices';
+import { currentStack } from '../../../dev/stack/currentStack';
+import { createProfile } from '../../../functions/src/account/createProfile';
+import { deleteAccount, ID_TOKEN_EXPIRY_MS } from '../../../functions/src/account/deleteAccount';
+import { createFunctions } from '../../../functions/src/createFunctions';
+import { redeemPurchase } from '../../../functions/src/purchases/redeemPurchase';
+import { getScanRef, SCAN_EXPIRY_MS, startScan } from '../../../functions/src/snaps/scans';
+import { createStoresClient } from '../../fakes/stores/client';
+
+// The schedule covers every seller, so it runs in a project that other tests do not use.
+const app = initializeApp({ projectId: 'demo-schedule' }, 'schedule');
+const db = getFirestore(app);
+db.settings({ ignoreUndefinedProperties: true });
+const dependencies = { db, auth: getAuth(app), ...devServices };
+const stores = createStoresClient(currentStack.urls.fakeStores);
+
+let uid;
+
+beforeEach(async () => {
+  ({ uid } = await dependencies.auth.createUser({}));
+  await createProfile(db, { uid }, 'EUR');
+});
+afterAll(() => deleteApp(app));
+
+/** The emulator does not fire schedules, so this calls the handler. */
+function runSchedule() {
+  return createFunctions(dependencies).reconcileAllAccounts.run({ scheduleTime: '' });
+}
+
+async function hasDocument(path) {
+  return (await db.doc(path).get()).exists;
+}
+
+it('refunds an expired scan', async () => {
+  const scanRef = getScanRef(db, uid, 'request');
+  await startScan(db, scanRef, uid);
+  await scanRef.update({ startedAt: Date.now() - SCAN_EXPIRY_MS - 1 });
+
+  await runSchedule();
+
+  expect((await db.doc(`profiles/${uid}`).get()).get('snapsBalance')).toBe(10);
+});
+
+it('consumes a purchase whose consume call failed', async () => {
+  const receipt = { store: 'google', packId: 'snaps_25', token: randomUUID() };
+  await stores.setPurchase({ ...receipt, failingRequest: 'consume' });
+  await redeemPurchase(dependencies, uid, receipt);
+  await stores.setPurchase(receipt);
+
+  await runSchedule();
+
+  expect((await stores.getPurchase(receipt.token)).isConsumed).toBe(true);
+});
+
+it('finishes an interrupted deletion', async () => {
+  const failingAuth = { deleteUser: () => Promise.reject(new Error('unavailable')) };
+  await expect(deleteAccount({ db, auth: failingAuth }, uid)).rejects.toThrow('unavailable');
+
+  await runSchedule();
+
+  expect((await db.collection('snapLedger').where('ownerId', '==', uid).get()).size).toBe(0);
+  await expect(dependencies.auth.getUser(uid)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
+  });
+});
+
+it('removes a product that another device wrote after the deletion', async () => {
+  await deleteAccount(dependencies, uid);
+  await runSchedule();
+  const productRef = await db.collection('products').add({ ownerId: uid });
+
+  await runSchedule();
+
+  expect(await hasDocument(productRef.path)).toBe(false);
+});
+
+it('removes the deletion marker once every ID token has expired', async () => {
+  await deleteAccount(dependencies, uid);
+  await db.doc(`accountDeletions/${uid}`).set({ userDeletedAt: Date.now() - ID_TOKEN_EXPIRY_MS });
+
+  await runSchedule();
+
+  expect(await hasDocument(`accountDeletions/${uid}`)).toBe(false);
+});
