@@ -3,18 +3,23 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 
-/** The logo, for the brand fill: a receipt with a camera lens. assets/logo.svg has the same shapes. */
+/** The logo, for the brand fill: a camera printing a receipt. assets/logo.svg has the same shapes. */
 export function LogoMark({ size }: { size: number }): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
       <Path
-        d="M10 14a10 10 0 0 1 10-10h24a10 10 0 0 1 10 10v46l-7.33-5-7.34 5L32 55l-7.33 5-7.34-5L10 60z"
+        d="M12 9h7l3-4.3A4 4 0 0 1 25.3 3h13.4A4 4 0 0 1 42 4.7L45 9h7a8 8 0 0 1 8 8v17a8 8 0 0 1-8 8H12a8 8 0 0 1-8-8V17a8 8 0 0 1 8-8zM16 44.5h32V62l-4-3-4 3-4-3-4 3-4-3-4 3-4-3-4 3z"
         fill={colors.onBrand}
       />
-      <Circle cx={32} cy={29} r={12} fill="none" stroke={colors.brand} strokeWidth={5} />
-      <Circle cx={32} cy={29} r={5} fill={colors.accent} />
-      <Circle cx={46} cy={13} r={2.5} fill={colors.brand} />
+      <Circle cx={32} cy={24.5} r={10} fill="none" stroke={colors.brand} strokeWidth={4} />
+      <Circle cx={32} cy={24.5} r={4.5} fill={colors.accent} />
+      <Path
+        d="M51 17h.1M22.5 51.5h10M39 51.5h2.5"
+        stroke={colors.brand}
+        strokeWidth={3.5}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }

@@ -1,7 +1,8 @@
 const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
 const resolveWorklets = require('react-native-worklets/jest/resolver');
 
-const NODE_PACKAGES = /(^|node_modules\/)(@?firebase|@grpc|protobufjs|@protobufjs)/;
+const NODE_PACKAGES =
+  /(^|node_modules\/)(@?firebase|@?google|@grpc|@?protobufjs|gaxios|teeny-request)/;
 
 /** Resolves Firebase to its Node build, which reaches the emulators without a native runtime. */
 module.exports = function resolveModule(request, options) {
