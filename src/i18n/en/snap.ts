@@ -29,15 +29,13 @@ export const snap = {
   },
   empty: {
     title: "You're out of snaps",
-    message: 'Get a pack to keep adding products from a photo. Adding by hand is always free.',
-    messageWithoutBilling: 'You can still add products by hand, for free.',
+    message: 'Each snap adds one product from a photo.',
   },
   buy: {
     title: 'Buy snaps',
     balance: 'Your balance',
     explanation: 'One snap adds one product from a photo. A snap that fails is refunded.',
-    adNote_one: 'A short ad plays before a snap when you have fewer than {{count}}.',
-    adNote_other: 'A short ad plays before a snap when you have fewer than {{count}}.',
+    adNote: 'An ad may play first when you have fewer than {{threshold}}.',
     packs: 'Packs',
     packDetails: {
       snaps_25: 'For a few new lines',
@@ -47,7 +45,7 @@ export const snap = {
     buyPack: 'Buy {{pack}} for {{price}}',
     added: '{{pack}} added',
     offline: 'Buying snaps needs a connection.',
-    unavailable: 'Purchases are unavailable',
+    unavailable: 'You can keep adding products by hand, for free.',
     pricesFailed: "Couldn't load the packs",
     pending: 'Confirming your purchase',
     pendingDetail: "It's saved on this phone. Your snaps arrive once the store confirms it.",

@@ -1,0 +1,49 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ReactNode } from 'react';
+
+import { Button, EmptyState, ErrorState, SkeletonList } from '../../../components/ui';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsOnline, useSession, useSessionStore } from '../../../hooks/useSession';
+import { t } from '../../../i18n';
+import { useSnapsBalance } from '../../snap/useSnapsBalance';
+import { FirstSyncStatus } from './FirstSyncStatus';
+import { SetupChecklist } from './SetupChecklist';
+
+/** Inventory without a product on this device: there are none, or they have not arrived yet. */
+export function EmptyInventory(): ReactNode {
+  const navigation = useAppNavigation();
+  const { catalog } = useSession();
+  const isOnline = useIsOnline();
+  const balance = useSnapsBalance();
+  const status = useSessionStore('catalog', (state) => state.firstSync.status);
+
+  if (status === 'failed') {
+    return <ErrorState isOffline={!isOnline} onRetry={catalog.getState().retryFirstSync} />;
+  }
+  if (status === 'loading') {
+    return (
+      <>
+        <FirstSyncStatus />
+        <SkeletonList />
+      </>
+    );
+  }
+  return (
+    <>
+      <EmptyState
+        illustration="products"
+        title={t('inventory.empty.title')}
+        message={t('inventory.empty.message', { balance: balance.text })}
+      >
+        <Button
+          label={t('inventory.empty.import')}
+          icon={FileSpreadsheet}
+          variant="ghost"
+          size="small"
+          onPress={() => navigation.navigate('ImportProducts')}
+        />
+      </EmptyState>
+      <SetupChecklist />
+    </>
+  );
+}
