@@ -22,7 +22,11 @@ function exportApp(outputDirectory: string, options: string[]): void {
   execFileSync(
     process.execPath,
     [EXPO_CLI_PATH, 'export', ...args, ...options, '--output-dir', outputDirectory],
-    { cwd: ROOT_DIRECTORY, env: { ...process.env, ...EXPO_ENVIRONMENT }, encoding: 'utf8' },
+    {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, ...EXPO_ENVIRONMENT },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
   );
 }
 
