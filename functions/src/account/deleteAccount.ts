@@ -4,9 +4,13 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { hasUnresolvedPayment, SALE_COLLECTIONS } from '../sales';
 import { ApiError } from '../shared/ApiError';
 import type { AdminServices } from '../shared/initializeAdmin';
-import { getProfileRef } from '../shared/profiles';
 import { runIndependently } from '../shared/runIndependently';
-import { getAccountDeletions, type AccountDeletion } from './accountDeletions';
+import {
+  getAccountDeletions,
+  rollBackDeletion,
+  startDeletion,
+  type AccountDeletion,
+} from './accountDeletions';
 
 /** Every collection whose documents have an `ownerId`. `purchases` has none, and is kept. */
 export const SELLER_COLLECTIONS = [
@@ -27,19 +31,11 @@ const DELETE_BATCH_SIZE = 500;
 /** A deleted user's ID token stays valid for an hour, so another device can write until then. */
 export const ID_TOKEN_EXPIRY_MS = 65 * 60_000;
 
-/** Deletes the profile, without which no payment, refund or scan can start. */
-function startDeletion(db: Firestore, uid: string): Promise<AccountDeletion> {
-  const deletionRef = getAccountDeletions(db).doc(uid);
-  return db.runTransaction(async (transaction) => {
-    const deletion = await transaction.get(deletionRef);
-    if (deletion.exists) return deletion.data() as AccountDeletion;
-    if (await hasUnresolvedPayment(db, uid, transaction)) {
-      throw new ApiError('payment_unresolved', `uid ${uid} has an unresolved payment or refund`);
-    }
-    transaction.create(deletionRef, {});
-    transaction.delete(getProfileRef(db, uid));
-    return {};
-  });
+/** Throws while a payment or refund is unresolved, and leaves the account usable to resolve it. */
+async function requireResolvedPayments(db: Firestore, uid: string): Promise<void> {
+  if (!(await hasUnresolvedPayment(db, uid))) return;
+  await rollBackDeletion(db, uid);
+  throw new ApiError('payment_unresolved', `uid ${uid} has an unresolved payment or refund`);
 }
 
 async function deleteUser(auth: Auth, uid: string): Promise<void> {
@@ -73,6 +69,8 @@ async function continueDeletion(
   const deletionRef = getAccountDeletions(db).doc(uid);
   const hasValidTokens = !userDeletedAt || Date.now() - userDeletedAt < ID_TOKEN_EXPIRY_MS;
   if (!userDeletedAt) {
+    // A payment may have started between the caller's check and the removal of the profile.
+    await requireResolvedPayments(db, uid);
     await deleteUser(auth, uid);
     await deletionRef.set({ userDeletedAt: Date.now() } satisfies AccountDeletion);
   }
@@ -82,6 +80,7 @@ async function continueDeletion(
 
 /** Removes the seller's documents and sign-in record. A repeated call resumes the deletion. */
 export async function deleteAccount(services: AdminServices, uid: string): Promise<void> {
+  await requireResolvedPayments(services.db, uid);
   await continueDeletion(services, uid, await startDeletion(services.db, uid));
 }
 

@@ -1,21 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
 import { getAdminFirestore } from '../../support/emulator';
+import { seedTaxes } from '../../support/seedCatalog';
 import { createTestSeller } from '../../support/testSeller';
 import { listOwned, recordSale } from './support';
 
-const db = getAdminFirestore();
-
-async function addTax({ uid }) {
-  const taxId = randomUUID();
-  await db.doc(`taxes/${taxId}`).set({ id: taxId, ownerId: uid, name: 'VAT', ratePct: 20 });
-  await db.collection('taxNameReservations').add({ ownerId: uid, taxId });
-  return taxId;
+async function addTax({ uid }, name = 'VAT') {
+  const tax = {
+    id: randomUUID(),
+    ownerId: uid,
+    name,
+    ratePct: 20,
+    isActive: true,
+    isDefault: false,
+    createdAt: 0,
+  };
+  await seedTaxes(getAdminFirestore(), [tax]);
+  return tax.id;
 }
 
 it('deletes only the given tax and its name reservation', async () => {
   const seller = await createTestSeller();
-  const [taxId, keptTaxId] = [await addTax(seller), await addTax(seller)];
+  const [taxId, keptTaxId] = [await addTax(seller), await addTax(seller, 'Sugar Tax')];
 
   await seller.call('deleteTax', { taxId });
 

@@ -7,8 +7,13 @@ import { getFirestore } from 'firebase-admin/firestore';
 import '../../../dev/stack/setUpEnvironment';
 import * as devServices from '../../../dev/functions/devServices';
 import { currentStack } from '../../../dev/stack/currentStack';
+import { startDeletion } from '../../../functions/src/account/accountDeletions';
 import { createProfile } from '../../../functions/src/account/createProfile';
-import { deleteAccount, ID_TOKEN_EXPIRY_MS } from '../../../functions/src/account/deleteAccount';
+import {
+  deleteAccount,
+  ID_TOKEN_EXPIRY_MS,
+  reconcileDeletions,
+} from '../../../functions/src/account/deleteAccount';
 import { createFunctions } from '../../../functions/src/createFunctions';
 import { redeemPurchase } from '../../../functions/src/purchases/redeemPurchase';
 import { getScanRef, SCAN_EXPIRY_MS, startScan } from '../../../functions/src/snaps/scans';
@@ -68,6 +73,29 @@ it('finishes an interrupted deletion', async () => {
   expect((await db.collection('snapLedger').where('ownerId', '==', uid).get()).size).toBe(0);
   await expect(dependencies.auth.getUser(uid)).rejects.toMatchObject({
     code: 'auth/user-not-found',
+  });
+});
+
+it('rolls back a deletion that raced with the start of a payment', async () => {
+  const profile = (await db.doc(`profiles/${uid}`).get()).data();
+  await startDeletion(db, uid);
+  const saleRef = await db
+    .collection('transactions')
+    .add({ ownerId: uid, hasUnresolvedAttempt: true });
+
+  const failure = await reconcileDeletions(dependencies).catch((error) => error);
+  await saleRef.delete();
+
+  expect(failure.errors).toMatchObject([{ reason: 'payment_unresolved' }]);
+  expect((await db.doc(`profiles/${uid}`).get()).data()).toEqual(profile);
+  expect(await hasDocument(`accountDeletions/${uid}`)).toBe(false);
+});
+
+it('keeps no profile data in the deletion marker', async () => {
+  await deleteAccount(dependencies, uid);
+
+  expect((await db.doc(`accountDeletions/${uid}`).get()).data()).toEqual({
+    userDeletedAt: expect.any(Number),
   });
 });
 

@@ -26,12 +26,12 @@ export async function getAuditedBalance(seller: TestSeller): Promise<number> {
 }
 
 /** Returns a request whose photo is unique, so that the fake recognizer can identify it. */
-export function buildScanRequest(): {
+export function buildScanRequest(byteCount = 32): {
   requestId: string;
   photoBase64: string;
   categories: string[];
 } {
-  const jpeg = Buffer.concat([Buffer.from([0xff, 0xd8, 0xff]), randomBytes(32)]);
+  const jpeg = Buffer.concat([Buffer.from([0xff, 0xd8, 0xff]), randomBytes(byteCount)]);
   return { requestId: randomUUID(), photoBase64: jpeg.toString('base64'), categories: [] };
 }
 
