@@ -2,7 +2,7 @@ export * from './api';
 export * from './catalog';
 export * from './csv';
 export * from './limits';
-export * from './memoize';
+export * from './money/memoize';
 export * from './money/currencies';
 export * from './money/formatAmount';
 export * from './money/parseAmount';

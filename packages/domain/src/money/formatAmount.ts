@@ -1,5 +1,5 @@
 import { getCurrency, toMajorUnits } from './currencies';
-import { memoize } from '../memoize';
+import { memoize } from './memoize';
 import { getDecimalSeparator } from './parseDecimal';
 
 const getCurrencyFormat = memoize((currency: string, locale: string) => {

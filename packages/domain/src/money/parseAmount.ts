@@ -1,7 +1,7 @@
 import { MAX_PRICE_MINOR } from '../limits';
 import { getCurrency } from './currencies';
 import { formatAmount } from './formatAmount';
-import { memoize } from '../memoize';
+import { memoize } from './memoize';
 import {
   getDecimalSeparator,
   normalizeDigits,

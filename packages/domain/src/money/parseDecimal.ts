@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoize } from './memoize';
 
 export type DecimalErrorReason =
   'empty' | 'negative' | 'not_a_number' | 'too_many_decimals' | 'too_large';
