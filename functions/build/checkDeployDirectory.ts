@@ -22,6 +22,7 @@ async function discoverFunctionNames(directory: string): Promise<string[]> {
       FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath,
       GCLOUD_PROJECT: 'demo-deploy-check',
       METADATA_SERVER_DETECTION: 'none',
+      NODE_ENV: 'production',
     },
   });
   const manifest = JSON.parse(await readFile(manifestPath, 'utf8')) as { endpoints: object };
