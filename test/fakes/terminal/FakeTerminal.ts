@@ -35,7 +35,7 @@ interface Exchange {
 export class FakeTerminal {
   private readonly exchanges: Exchange[] = [];
 
-  constructor(public behavior: TerminalBehavior) {}
+  constructor(private readonly getBehavior: () => TerminalBehavior) {}
 
   get operations(): TerminalOperation[] {
     return this.exchanges.map((exchange) => exchange.operation);
@@ -43,7 +43,7 @@ export class FakeTerminal {
 
   handleRequest(request: NexoRequest, response: Response): void {
     const { PaymentRequest, ReversalRequest, AbortRequest, TransactionStatusRequest } = request;
-    if (this.behavior.payment === 'offline') {
+    if (this.getBehavior().payment === 'offline') {
       response.json(REJECT_NOTIFICATION);
     } else if (PaymentRequest) {
       this.start(describePayment(PaymentRequest), request, response);
@@ -54,7 +54,7 @@ export class FakeTerminal {
       response.end();
     } else if (TransactionStatusRequest) {
       const { MessageCategory, ServiceID } = TransactionStatusRequest.MessageReference;
-      const mode = this.behavior[MessageCategory === 'Payment' ? 'payment' : 'reversal'];
+      const mode = this.getBehavior()[MessageCategory === 'Payment' ? 'payment' : 'reversal'];
       const body = buildStatusBody(this.findDelivered(ServiceID)?.operation);
       const isUnreachable = mode === 'silent' || mode === 'offline';
       response.json(isUnreachable ? REJECT_NOTIFICATION : buildEnvelope(request, body));
@@ -97,7 +97,7 @@ export class FakeTerminal {
   }
 
   private start(details: OperationDetails, request: NexoRequest, response: Response): void {
-    const { delayMs, [details.type]: mode } = this.behavior;
+    const { delayMs, [details.type]: mode } = this.getBehavior();
     if (mode === 'offline') return void response.json(REJECT_NOTIFICATION);
 
     const operation: TerminalOperation = {

@@ -27,8 +27,8 @@ export const TERMINAL_MODES = [
 export type TerminalMode = (typeof TERMINAL_MODES)[number];
 
 export const terminalBehaviorSchema = z.object({
-  payment: z.enum(TERMINAL_MODES),
-  reversal: z.enum(TERMINAL_MODES),
+  payment: z.enum(TERMINAL_MODES).default('approve'),
+  reversal: z.enum(TERMINAL_MODES).default('approve'),
   delayMs: z.int().nonnegative().optional(),
 });
 export type TerminalBehavior = z.infer<typeof terminalBehaviorSchema>;
@@ -56,6 +56,9 @@ export interface TerminalOperation {
 }
 
 export interface FakeTerminalClient {
+  getDefaultBehavior(): Promise<TerminalBehavior>;
+  /** Applies to every terminal without a behavior of its own. Parallel tests use `setBehavior`. */
+  setDefaultBehavior(behavior: Partial<TerminalBehavior>): Promise<void>;
   getBehavior(terminalId: string): Promise<TerminalBehavior>;
   /** Replaces the terminal's behavior. An omitted mode is `approve`. */
   setBehavior(terminalId: string, behavior: Partial<TerminalBehavior>): Promise<void>;
@@ -69,7 +72,7 @@ export interface FakeTerminalClient {
 
 /**
  * The control API, under `/control`:
- * - `GET`, `POST /terminals/:id/behavior`: a `TerminalBehavior`
+ * - `GET` and `POST` on `/behavior` (the default) and `/terminals/:id/behavior`: a `TerminalBehavior`
  * - `GET /terminals/:id/operations`, `GET /pending`: `TerminalOperation[]`
  * - `POST /terminals/:id/button`: `{ button, operationId? }`; 409 if nothing is pending
  */
@@ -77,13 +80,11 @@ export function createFakeTerminalClient(url: string): FakeTerminalClient {
   const getUrl = (terminalId: string, path: string) =>
     `${url}/control/terminals/${terminalId}/${path}`;
   return {
+    getDefaultBehavior: () => sendControlRequest(`${url}/control/behavior`),
+    setDefaultBehavior: (behavior) => sendControlRequest(`${url}/control/behavior`, behavior),
     getBehavior: (terminalId) => sendControlRequest(getUrl(terminalId, 'behavior')),
     setBehavior: (terminalId, behavior) =>
-      sendControlRequest(getUrl(terminalId, 'behavior'), {
-        payment: 'approve',
-        reversal: 'approve',
-        ...behavior,
-      }),
+      sendControlRequest(getUrl(terminalId, 'behavior'), behavior),
     listOperations: (terminalId) => sendControlRequest(getUrl(terminalId, 'operations')),
     listPending: () => sendControlRequest(`${url}/control/pending`),
     pressButton: (terminalId, button, operationId) =>

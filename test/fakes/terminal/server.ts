@@ -20,11 +20,14 @@ interface FakeTerminalOptions {
 /** Starts a nexo gateway at `${url}/sync`, on which every terminal id exists. */
 export function startFakeTerminal(options: FakeTerminalOptions): Promise<FakeServer> {
   const terminalsById = new Map<string, FakeTerminal>();
+  const behaviorsById = new Map<string, TerminalBehavior>();
+  let defaultBehavior = terminalBehaviorSchema.parse(options.defaultBehavior ?? {});
+
+  const getBehavior = (terminalId: string) => behaviorsById.get(terminalId) ?? defaultBehavior;
 
   function getTerminal(terminalId: string): FakeTerminal {
     const terminal =
-      terminalsById.get(terminalId) ??
-      new FakeTerminal({ payment: 'approve', reversal: 'approve', ...options.defaultBehavior });
+      terminalsById.get(terminalId) ?? new FakeTerminal(() => getBehavior(terminalId));
     terminalsById.set(terminalId, terminal);
     return terminal;
   }
@@ -38,6 +41,11 @@ export function startFakeTerminal(options: FakeTerminalOptions): Promise<FakeSer
     else response.json(REJECT_NOTIFICATION);
   });
 
+  app.get('/control/behavior', (_request, response) => response.json(defaultBehavior));
+  app.post('/control/behavior', ({ body }, response) => {
+    defaultBehavior = terminalBehaviorSchema.parse(body);
+    response.json(null);
+  });
   app.get('/control/pending', (_request, response) => {
     const operations = [...terminalsById.values()].flatMap((terminal) => terminal.operations);
     response.json(operations.filter(({ status }) => status === 'pending'));
@@ -46,10 +54,10 @@ export function startFakeTerminal(options: FakeTerminalOptions): Promise<FakeSer
     response.json(getTerminal(params.id).operations);
   });
   app.get('/control/terminals/:id/behavior', ({ params }, response) => {
-    response.json(getTerminal(params.id).behavior);
+    response.json(getBehavior(params.id));
   });
   app.post('/control/terminals/:id/behavior', ({ params, body }, response) => {
-    getTerminal(params.id).behavior = terminalBehaviorSchema.parse(body);
+    behaviorsById.set(params.id, terminalBehaviorSchema.parse(body));
     response.json(null);
   });
   app.post('/control/terminals/:id/button', ({ params, body }, response) => {

@@ -1,14 +1,19 @@
 import { toMajorUnits } from '@snaptill/domain';
 
 import type { PaymentTerminal } from '../../sales/PaymentTerminal';
-import { postMessage, type NexoConfig } from './postMessage';
+import { logFailure, postMessage, type NexoConfig } from './postMessage';
 import {
   buildAbortMessage,
   buildDiagnosisMessage,
   buildRequestMessage,
   buildStatusMessage,
 } from './requests';
-import { parseDiagnosisResponse, parseResponse, parseStatusResponse } from './responses';
+import {
+  parseDiagnosisResponse,
+  parseErrorCondition,
+  parseResponse,
+  parseStatusResponse,
+} from './responses';
 
 /** The protocol's amounts are below this many major units. */
 const AMOUNT_LIMIT = 100_000_000;
@@ -23,10 +28,11 @@ export function createNexoTerminal(config: NexoConfig): PaymentTerminal {
       if (toMajorUnits(request.amountMinor ?? 0, request.currency) >= AMOUNT_LIMIT) {
         return { type: 'declined', reason: 'terminal_error' };
       }
-      return parseResponse(
-        request,
-        await postMessage(config, buildRequestMessage(request), signal),
-      );
+      const message = buildRequestMessage(request);
+      const body = await postMessage(config, message, signal);
+      const errorCondition = parseErrorCondition(body);
+      if (errorCondition) logFailure(config, message, errorCondition);
+      return parseResponse(request, body);
     },
     async queryOutcome(request) {
       const body = await postMessage(config, buildStatusMessage(request, config.saleId));

@@ -10,6 +10,8 @@ export interface NexoConfig {
   saleId: string;
   /** Timeout of every message other than a payment or a reversal. Defaults to 8 s. */
   queryTimeoutMs?: number;
+  /** Defaults to the Cloud Functions logger. */
+  logWarning?(text: string, details: object): void;
 }
 
 export type MessageCategory = 'Payment' | 'Reversal' | 'Abort' | 'TransactionStatus' | 'Diagnosis';
@@ -42,10 +44,11 @@ function buildEnvelope(saleId: string, message: NexoMessage): object {
   };
 }
 
-/** Logs no body and no error message: both can hold card data or the credential. */
-function logFailure({ category, serviceId, terminalId }: NexoMessage, cause: string): undefined {
-  logger.warn('nexo message got no usable response', { category, serviceId, terminalId, cause });
-  return undefined;
+/** `cause` must hold no response body and no error message: they can quote card data or secrets. */
+export function logFailure(config: NexoConfig, message: NexoMessage, cause: string): undefined {
+  const { category, serviceId, terminalId } = message;
+  const logWarning = config.logWarning ?? logger.warn;
+  logWarning('nexo message failed', { category, serviceId, terminalId, cause });
 }
 
 /** Returns the body of the response to `message`, or undefined if no matching response arrives. */
@@ -68,17 +71,17 @@ export async function postMessage(
       signal,
     });
     const text = await response.text();
-    if (!response.ok) return logFailure(message, `HTTP ${response.status}`);
+    if (!response.ok) return logFailure(config, message, `HTTP ${response.status}`);
     if (message.category === 'Abort') return undefined;
 
     // The gateway's Reject notification is a SaleToPOIRequest, so it fails this check too.
     const envelope = envelopeSchema.safeParse(JSON.parse(text)).data?.SaleToPOIResponse;
-    if (!envelope) return logFailure(message, 'no SaleToPOIResponse');
+    if (!envelope) return logFailure(config, message, 'no SaleToPOIResponse');
     if (envelope.MessageHeader.ServiceID !== message.serviceId) {
-      return logFailure(message, 'ServiceID mismatch');
+      return logFailure(config, message, 'ServiceID mismatch');
     }
     return envelope[`${message.category}Response`];
   } catch (error) {
-    return logFailure(message, (error as Error).name);
+    return logFailure(config, message, (error as Error).name);
   }
 }

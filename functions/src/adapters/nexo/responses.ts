@@ -87,6 +87,10 @@ function getOutcome(request: TerminalRequest, response: NexoResponse): TerminalO
   return { type: isPaidInFull(request, response) ? 'approved' : 'partial', reference };
 }
 
+export function parseErrorCondition(body: unknown): string | undefined {
+  return responseSchema.safeParse(body).data?.Response.ErrorCondition;
+}
+
 /** Parses the direct response to `request`. */
 export function parseResponse(request: TerminalRequest, body: unknown): TerminalOutcome {
   const response = responseSchema.safeParse(body).data;

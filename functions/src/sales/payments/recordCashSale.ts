@@ -6,7 +6,7 @@ import type { SaleContext } from '../SaleContext';
 import { loadSaleOrDraft } from '../storage/loadSale';
 import { updateSale } from '../storage/updateSale';
 
-/** Records money that is already taken, so it refuses no well-formed sale. */
+/** Records money that is already taken, so it refuses no well-formed sale of an existing account. */
 export async function recordCashSale(
   context: SaleContext,
   uid: string,

@@ -8,6 +8,7 @@ import {
 } from '@snaptill/domain';
 
 import { ApiError } from '../../shared/ApiError';
+import { getProfileRef, requireProfile } from '../../shared/profiles';
 import { requireTerminal, type SaleContext } from '../SaleContext';
 import { loadSale } from '../storage/loadSale';
 import { findOwned, getRefundRef, getSaleRef, requireOwned } from '../storage/ownedDocuments';
@@ -70,6 +71,7 @@ function storeRefund(
     const storedRefund = findOwned(await dbTransaction.get(refundRef), uid);
     if (storedRefund) return { refund: storedRefund, isNew: false };
 
+    requireProfile(await dbTransaction.get(getProfileRef(db, uid)));
     const refund = buildRefund(sale, request, getTime());
     if (refund.paymentMethod === 'cash' || refund.totalMinor === 0) {
       return { refund: await writeCompletedRefund(db, dbTransaction, sale, refund), isNew: true };

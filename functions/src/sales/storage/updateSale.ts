@@ -1,6 +1,7 @@
 import { buildSaleSummary, canTransition, type Transaction } from '@snaptill/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { getProfileRef, requireProfile } from '../../shared/profiles';
 import { RECEIPT_COUNTERS } from './collections';
 import { findOwned, getSaleRef, requireOwned } from './ownedDocuments';
 import { prepareStockUpdate } from './prepareStockUpdate';
@@ -50,6 +51,10 @@ export function updateSale(
     const next = change(current);
     if (next === current) return current;
 
+    // A deleted account's ID token stays valid for an hour, but must start no sale or payment.
+    if (!snapshot.exists || next.attempts.length > current.attempts.length) {
+      requireProfile(await dbTransaction.get(getProfileRef(db, next.ownerId)));
+    }
     if (next.status !== current.status) {
       if (!canTransition(current.status, next.status)) {
         throw new Error(`sale ${ref.id} cannot change from ${current.status} to ${next.status}`);

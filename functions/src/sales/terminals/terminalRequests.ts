@@ -10,6 +10,9 @@ import {
 import { hasExpired, isOverdue, requireTerminal, type SaleContext } from '../SaleContext';
 
 const MAX_ABORT_COUNT = 3;
+/** How long a gateway may still hold a request after it expired here. Adyen's own limit is 150 s. */
+const GATEWAY_GRACE_MS = 60_000;
+const NO_RESPONSE: TerminalOutcome = { type: 'declined', reason: 'no_response' };
 
 /** What the terminal reported about one request. */
 export interface Observation {
@@ -18,17 +21,23 @@ export interface Observation {
   isExpired: boolean;
 }
 
-/**
- * Returns true if the request moved no money and never will. Before it expires, `not_found` proves
- * nothing: the status query may have overtaken the request.
- */
-export function hasFailed({ outcome: { type }, isExpired }: Observation): boolean {
-  return type === 'declined' || type === 'aborted' || (type === 'not_found' && isExpired);
+/** Returns true if the request moved no money and never will. */
+export function hasFailed({ outcome: { type } }: Observation): boolean {
+  return type === 'declined' || type === 'aborted';
 }
 
 /** Returns true if the terminal may yet carry out the request. */
 function isRunning({ outcome, isExpired }: Observation): boolean {
-  return !isFinalOutcome(outcome) && (!isExpired || outcome.type === 'in_progress');
+  return outcome.type === 'unknown' ? !isExpired : !isFinalOutcome(outcome);
+}
+
+/**
+ * Returns what `not_found` means now. At first it proves nothing, because a status query can
+ * overtake the request. Neither does it after a day, when the terminal may have dropped its record.
+ */
+function interpretNotFound(context: SaleContext, startedAt: number): TerminalOutcome {
+  if (isOverdue(context, startedAt)) return { type: 'unknown' };
+  return hasExpired(context, startedAt + GATEWAY_GRACE_MS) ? NO_RESPONSE : { type: 'not_found' };
 }
 
 /**
@@ -53,9 +62,11 @@ export async function queryRequest(
   request: TerminalRequest,
   startedAt: number,
 ): Promise<Observation> {
+  // The answer may describe any moment of the query, so the clock is read before it.
   const isExpired = hasExpired(context, startedAt);
-  const outcome = await context.getTerminal()?.queryOutcome(request);
-  return { outcome: outcome ?? { type: 'unknown' }, isExpired };
+  const notFoundOutcome = interpretNotFound(context, startedAt);
+  const outcome = (await context.getTerminal()?.queryOutcome(request)) ?? { type: 'unknown' };
+  return { outcome: outcome.type === 'not_found' ? notFoundOutcome : outcome, isExpired };
 }
 
 /** Aborts the payment and queries it. Repeats, because an abort can also overtake the request. */
@@ -96,9 +107,9 @@ export async function sendRequest(
   }
   if (await isWithdrawn?.()) return { outcome: { type: 'aborted' }, isExpired: false };
 
-  // After expiry, other processes take `not_found` as final, so the request must not be sent.
+  // Other processes rely on an expired request never being sent.
   const remainingMs = startedAt + context.paymentTimeoutMs - context.getTime();
-  if (remainingMs <= 0) return { outcome: { type: 'not_found' }, isExpired: true };
+  if (remainingMs <= 0) return { outcome: NO_RESPONSE, isExpired: true };
 
   const signal = AbortSignal.timeout(Math.min(remainingMs, maxWaitMs));
   let outcome = await terminal.sendRequest(request, signal);
