@@ -3,13 +3,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { CardRow } from '../../components/CardRow';
 import { Banner, EmptyState, ErrorState, SkeletonList } from '../../components/ui';
 import { useIsOnline, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { getErrorCode } from '../../services/AppError';
 import { createSnapHistoryStore } from '../../stores/snaps/createSnapHistoryStore';
 import { spacing, useTheme } from '../../theme';
-import { CardRow } from '../inventory/list/CardRow';
 import { Screen } from '../shared/Screen';
 import { BalanceCard } from './BalanceCard';
 import { LedgerRow } from './LedgerRow';

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CardRow } from '../../../components/CardRow';
 import { ProductImage } from '../../../components/ProductImage';
 import { Badge, Column, Icon, Row, Text, Touchable } from '../../../components/ui';
 import { usePhotoUri } from '../../../hooks/useCatalog';
@@ -12,7 +13,6 @@ import { useSessionStore } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
 import { spacing, toneColors } from '../../../theme';
 import { describeStock } from '../describeStock';
-import { CardRow } from './CardRow';
 
 interface ProductRowProps {
   product: Product;

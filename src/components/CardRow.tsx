@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, radius } from '../../../theme';
+import { createStyles, radius } from '../theme';
 
 interface CardRowProps {
   isFirst: boolean;
