@@ -1,5 +1,5 @@
 import { createFunctions } from '../../functions/src/createFunctions';
-import { initializeAdmin } from '../../functions/src/shared/initializeAdmin';
 import * as devServices from './devServices';
+import { initializeEmulatorAdmin } from './initializeEmulatorAdmin';
 
-export = createFunctions({ ...initializeAdmin(), ...devServices });
+export = createFunctions({ ...initializeEmulatorAdmin(), ...devServices });

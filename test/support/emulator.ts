@@ -3,13 +3,14 @@ import '../../dev/stack/setUpEnvironment';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { initializeAdmin, type AdminServices } from '../../functions/src/shared/initializeAdmin';
+import { initializeEmulatorAdmin } from '../../dev/functions/initializeEmulatorAdmin';
+import type { AdminServices } from '../../functions/src/shared/initializeAdmin';
 
 let adminServices: AdminServices | undefined;
 
 /** Returns firebase-admin's services, connected to the current stack's emulators. */
 export function getAdminServices(): AdminServices {
-  adminServices ??= initializeAdmin();
+  adminServices ??= initializeEmulatorAdmin();
   return adminServices;
 }
 
