@@ -50,7 +50,7 @@ export const profile = {
     unsyncedTitle_one: "{{count, number}} change hasn't synced",
     unsyncedTitle_other: "{{count, number}} changes haven't synced",
     unsyncedMessage:
-      'Unsynced edits and cash sales stay on this phone. They reach your account only when you sign in here again.',
+      'Unsynced edits, cash sales and cancelled card payments stay on this phone. They reach your account only when you sign in here again.',
   },
   deletion: {
     action: 'Delete account',

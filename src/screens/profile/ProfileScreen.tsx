@@ -16,12 +16,13 @@ import { BusinessCard } from './BusinessCard';
 import { SnapsCard } from './SnapsCard';
 
 function useConfirmedSignOut(): () => Promise<void> {
-  const { connection } = useSession();
+  const { connection, cancellations } = useSession();
   const { signOut } = useAccountActions();
   const confirm = useConfirm();
 
   return async () => {
-    const count = connection.getState().pendingCount;
+    const count =
+      connection.getState().pendingCount + cancellations.getState().pendingOrders.length;
     const isConfirmed = await confirm({
       title: count > 0 ? t('profile.signOut.unsyncedTitle', { count }) : t('profile.signOut.title'),
       message: t(count > 0 ? 'profile.signOut.unsyncedMessage' : 'profile.signOut.message'),
