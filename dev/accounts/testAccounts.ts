@@ -18,22 +18,23 @@ export interface TestAccount extends Identity {
   seed?(uid: string, identity: Identity): Promise<unknown>;
 }
 
+const DEMO_SHOP: TestAccount = {
+  subject: 'demo-shop',
+  name: 'Demo shop',
+  email: 'demo-shop@example.com',
+  description: '30 products, two taxes, a paired terminal and two weeks of sales',
+  seed: seedDemoShop,
+};
+
+export const EMPTY_ACCOUNT: TestAccount = {
+  subject: 'empty-account',
+  name: 'Empty account',
+  email: 'empty-account@example.com',
+  description: 'Start as a new seller, with a terminal ready to pair',
+};
+
 /** The accounts on the local sign-in page. */
-export const TEST_ACCOUNTS: TestAccount[] = [
-  {
-    subject: 'demo-shop',
-    name: 'Demo shop',
-    email: 'demo-shop@example.com',
-    description: '30 products, two taxes, a paired terminal and two weeks of sales',
-    seed: seedDemoShop,
-  },
-  {
-    subject: 'empty-account',
-    name: 'Empty account',
-    email: 'empty-account@example.com',
-    description: 'Start as a new seller, with a terminal ready to pair',
-  },
-];
+export const TEST_ACCOUNTS = [DEMO_SHOP, EMPTY_ACCOUNT];
 
 const terminal = createFakeTerminalClient(currentStack.urls.fakeTerminal);
 

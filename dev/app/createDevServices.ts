@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Persistence } from 'firebase/auth';
 
 import type { AppServices } from '../../src/services/AppServices';
@@ -13,7 +12,7 @@ import { withDemoPictures } from './withDemoPictures';
 /** What differs between a phone and the browser preview. */
 export interface HostServices extends Pick<
   AppServices,
-  'device' | 'photos' | 'csvFiles' | 'pdfSharer'
+  'storage' | 'device' | 'photos' | 'csvFiles' | 'pdfSharer'
 > {
   persistence: Persistence;
 }
@@ -24,7 +23,6 @@ export function createDevServices(stack: Stack, hostServices: HostServices): App
     ...otherServices,
     firebase: connectToEmulators(stack, persistence),
     signInProvider: createOidcSignInProvider(getDevOidcConfig(stack)),
-    storage: AsyncStorage,
     photos: withDemoPictures(photos, stack),
     adPlayer: createFakeAdPlayer(),
     billing: createFakeBilling(),

@@ -15,6 +15,7 @@ import { DEV_PROVIDER_ID } from '../accounts/devOidcConfig';
 import { createBrowserCsvFiles } from '../standIns/csv/createBrowserCsvFiles';
 import { createBrowserPdfSharer } from '../standIns/pdf/createBrowserPdfSharer';
 import { createBrowserPhotoStore } from '../standIns/photos/createBrowserPhotoStore';
+import { createBrowserStorage } from '../standIns/storage/createBrowserStorage';
 import { createDevServices } from './createDevServices';
 import { findStack } from './findStack';
 
@@ -48,6 +49,7 @@ export async function startInBrowser(): Promise<void> {
 
   const services = createDevServices(findStack(location.host), {
     persistence: browserLocalPersistence,
+    storage: createBrowserStorage(),
     device: { ...createDevice(), openSettings: explainBrowserSettings },
     photos: await createBrowserPhotoStore(),
     csvFiles: createBrowserCsvFiles(),

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
@@ -17,6 +18,7 @@ export function startOnPhone(): void {
 
   const services = createDevServices(findStack(hostUri), {
     persistence: createDevicePersistence(),
+    storage: AsyncStorage,
     device: createDevice(),
     photos: createPhotoStore(),
     csvFiles: createCsvFiles(),

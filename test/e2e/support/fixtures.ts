@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 import { LOOPBACK_HOST } from '../../../dev/stack/addresses';
 import { currentStack } from '../../../dev/stack/currentStack';
@@ -14,8 +14,13 @@ export interface Fixtures {
   terminal: FakeTerminalClient;
 }
 
-export function getTab(page: Page, name: string) {
+export function getTab(page: Page, name: string): Locator {
   return page.getByRole('tab', { name });
+}
+
+/** Returns the topmost visible button whose name is exactly `name`, or matches it. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true }).last();
 }
 
 export const test = base.extend<Fixtures>({

@@ -6,7 +6,7 @@ import { ROOT_DIRECTORY } from '../../../dev/stack/paths';
 import { test as base } from '../../e2e/support/fixtures';
 import { addExtremeValues } from './addExtremeValues';
 
-export { expect, getTab } from '../../e2e/support/fixtures';
+export { expect, getButton, getTab } from '../../e2e/support/fixtures';
 export { LONG_PRODUCT_NAME } from './addExtremeValues';
 
 /** Longer than the app's transitions, which run in JavaScript and so cannot be awaited. */

@@ -1,0 +1,18 @@
+import type { Page } from '@playwright/test';
+
+import { findUid } from '../../../dev/accounts/createAccount';
+import { EMPTY_ACCOUNT } from '../../../dev/accounts/testAccounts';
+import { getAdminAuth } from '../../support/emulator';
+import { getButton, getTab } from './fixtures';
+
+/** Signs in as a seller does, through the OIDC flow, to a newly created "Empty account". */
+export async function signInThroughPage(page: Page): Promise<void> {
+  const previousUid = await findUid(EMPTY_ACCOUNT);
+  if (previousUid) await getAdminAuth().deleteUser(previousUid);
+
+  await page.goto('/');
+  const popup = page.waitForEvent('popup');
+  await getButton(page, 'Continue').click();
+  await (await popup).getByRole('link', { name: EMPTY_ACCOUNT.name }).click();
+  await getTab(page, 'Inventory').waitFor();
+}
