@@ -1,0 +1,96 @@
+import { MAX_PRICE_MINOR, MAX_STOCK } from '../limits';
+import { getCurrency } from '../money/currencies';
+import { formatAmount, formatPlainAmount } from '../money/formatAmount';
+import { parsePrice, type AmountErrorReason } from '../money/parseAmount';
+import { parseDecimal } from '../money/parseDecimal';
+import { parseRate } from '../tax/parseRate';
+import { disambiguateNumber, type DecimalSeparator } from './numberFormat';
+import { reasons, RowRefusal } from './reasons';
+import { EMPTY_MARKER } from './spreadsheetText';
+
+/** Returns the decimal separator of the cell's column. Called only for an ambiguous cell. */
+export type GetSeparator = () => DecimalSeparator | undefined;
+
+const VARIABLE_PRICE = /^(variable|open)?$/i;
+const EXAMPLE_PRICE_MINOR = 1250;
+const PLAIN_COUNT = /^-?\d{1,7}$/;
+/** "-3", "−3", "3-" or "(3)". */
+const NEGATIVE_COUNT = /^[-−]\s*(.+)$|^(.+)-$|^\((.+)\)$/;
+
+function describePriceError(
+  reason: AmountErrorReason,
+  text: string,
+  currency: string,
+  locale: string,
+): string {
+  const example = formatPlainAmount(EXAMPLE_PRICE_MINOR, currency, locale);
+  switch (reason) {
+    case 'negative':
+      return reasons.negative('price', text);
+    case 'too_large':
+      return reasons.tooLarge('price', text, formatAmount(MAX_PRICE_MINOR, currency, locale));
+    case 'too_many_decimals':
+      return reasons.tooManyDecimals(text, currency, example);
+    case 'other_currency':
+      return reasons.otherCurrency(text, currency);
+    default:
+      return reasons.notANumber('price', text, example);
+  }
+}
+
+/** Returns a function that reads a price cell in minor units, or throws `RowRefusal`. */
+export function createPriceParser(
+  currency: string,
+  locale: string,
+): (text: string, getSeparator: GetSeparator) => number {
+  const { exponent } = getCurrency(currency);
+  // Nearly every cell is like "12" or "12.50", and `parsePrice` is ten times slower on those.
+  const plainPrice = exponent < 2 ? /^\d{1,8}$/ : /^\d{1,5}([.,]\d\d?)?$/;
+
+  return (text, getSeparator) => {
+    if (plainPrice.test(text)) return Math.round(Number(text.replace(',', '.')) * 10 ** exponent);
+    if (VARIABLE_PRICE.test(text) || EMPTY_MARKER.test(text)) {
+      throw new RowRefusal(reasons.noFixedPrice);
+    }
+    const numberText = disambiguateNumber(text, getSeparator);
+    if (numberText === undefined) throw new RowRefusal(reasons.ambiguousNumber('price', text));
+    const parsed = parsePrice(numberText, currency, locale);
+    if (parsed.ok) return parsed.amountMinor;
+    throw new RowRefusal(describePriceError(parsed.reason, text, currency, locale));
+  };
+}
+
+/** Reads a whole number of either sign, or throws `RowRefusal`. `label` names it for the seller. */
+export function parseCount(
+  text: string,
+  label: string,
+  getSeparator: GetSeparator,
+): number | undefined {
+  // `|| 0` turns "-0" into 0.
+  if (PLAIN_COUNT.test(text)) return Number(text) || 0;
+  if (text === '' || EMPTY_MARKER.test(text)) return undefined;
+
+  const negatedText = NEGATIVE_COUNT.exec(text)?.slice(1).find(Boolean);
+  const numberText = disambiguateNumber(negatedText ?? text.replace(/^\+/, ''), getSeparator);
+  if (numberText === undefined) throw new RowRefusal(reasons.ambiguousNumber(label, text));
+  const parsed = parseDecimal(numberText, 0, '.');
+  if (parsed.ok && parsed.scaledValue <= MAX_STOCK) {
+    return negatedText === undefined ? parsed.scaledValue : 0 - parsed.scaledValue;
+  }
+  if (parsed.ok || parsed.reason === 'too_large') {
+    throw new RowRefusal(reasons.tooLarge(label, text, String(MAX_STOCK)));
+  }
+  throw new RowRefusal(
+    parsed.reason === 'too_many_decimals'
+      ? reasons.fractionalCount(label, text)
+      : reasons.notANumber(label, text, '12'),
+  );
+}
+
+/** Reads a percentage, with or without its sign, or throws `RowRefusal`. */
+export function parseTaxRate(text: string): number | undefined {
+  if (text === '' || EMPTY_MARKER.test(text)) return undefined;
+  const parsed = parseRate(text);
+  if (parsed.ok) return parsed.ratePct;
+  throw new RowRefusal(reasons.invalidTaxRate(text));
+}
