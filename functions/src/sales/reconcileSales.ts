@@ -6,7 +6,6 @@ import { resolveSale } from './payments/resolveSale';
 import { resolveRefund } from './refunds/resolveRefund';
 import { createSaleContext, type SaleDependencies } from './SaleContext';
 import { REFUNDS, TRANSACTIONS } from './storage/collections';
-import type { DbTransaction } from './storage/runTransaction';
 
 const WORKER_COUNT = 25;
 
@@ -19,15 +18,8 @@ function queryUnresolved(db: Firestore, ownerId?: string): [sales: Query, refund
 }
 
 /** Returns true if a charge or a refund of the seller has an unknown outcome. */
-export async function hasUnresolvedPayment(
-  db: Firestore,
-  uid: string,
-  dbTransaction?: DbTransaction,
-): Promise<boolean> {
-  const queries = queryUnresolved(db, uid).map((query) => query.limit(1));
-  const results = await Promise.all(
-    queries.map((query) => dbTransaction?.get(query) ?? query.get()),
-  );
+export async function hasUnresolvedPayment(db: Firestore, uid: string): Promise<boolean> {
+  const results = await Promise.all(queryUnresolved(db, uid).map((query) => query.limit(1).get()));
   return results.some((result) => !result.empty);
 }
 

@@ -70,6 +70,14 @@ it('refunds once for a repeated refundId', async () => {
   expect(await getChargedMinor()).toBe(1200);
 });
 
+it('returns a replayed refund after the terminal was revoked', async () => {
+  const { shop, refund } = await setUpCardRefund();
+  const { id: refundId } = await refund();
+  await revokeTerminal(getAdminFirestore(), shop.terminalId);
+
+  expect((await refund({ refundId })).status).toBe('completed');
+});
+
 it.each(['collect', 'payCash'])('lets one of two full refunds through after %s', async (pay) => {
   const sale = await setUpRefund();
   await sale[pay]();

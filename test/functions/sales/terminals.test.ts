@@ -37,6 +37,18 @@ it('replaces the terminal that was paired before', async () => {
   expect(await listPaired(shop)).toMatchObject([{ id: terminalId, label: 'Market' }]);
 });
 
+it('keeps one terminal when two are paired at the same time', async () => {
+  const { shop } = await setUpSale();
+  const terminalIds = [randomUUID(), randomUUID()];
+  for (const terminalId of terminalIds) {
+    await assignTerminal(db, { terminalId, ownerId: shop.uid, label: 'Market' });
+  }
+
+  await Promise.all(terminalIds.map((terminalId) => shop.call('pairTerminal', { terminalId })));
+
+  expect(await listPaired(shop)).toHaveLength(1);
+});
+
 it("refuses to pair another seller's terminal", async () => {
   const [{ shop }, { shop: otherShop }] = await Promise.all([setUpSale(), setUpSale()]);
 

@@ -63,11 +63,12 @@ function paySale(
   reference: ChargeReference | undefined,
   paidAt: number,
 ): Transaction {
+  const approvedSale = changeAttempt(sale, attemptId, { status: 'approved', reference });
   return {
-    ...toPaidTransaction(changeAttempt(sale, attemptId, { status: 'approved', reference }), paidAt),
+    ...toPaidTransaction(approvedSale, paidAt),
     paymentRef: reference?.id,
     declineReason: undefined,
-    notice: sale.status === 'declined' ? 'paid_late' : undefined,
+    notice: sale.status === 'declined' ? 'paid_late' : approvedSale.notice,
   };
 }
 
@@ -122,8 +123,9 @@ export function applyPaymentObservation(
 
 export function completeReversal(sale: Transaction, attemptId: string): Transaction {
   const changes = { status: 'reversed', reversalStartedAt: undefined } as const;
-  const notice = sale.status === 'cancelled' ? 'reversed_after_cancel' : undefined;
-  return { ...changeAttempt(sale, attemptId, changes), notice };
+  const reversedSale = changeAttempt(sale, attemptId, changes);
+  if (sale.status === 'cancelled') return { ...reversedSale, notice: 'reversed_after_cancel' };
+  return sale.notice === 'reversal_failed' ? { ...reversedSale, notice: undefined } : reversedSale;
 }
 
 /** Applies what is known about the latest reversal request of `observed`. */

@@ -92,7 +92,8 @@ export async function refundSale(
   if (sale.status !== 'paid') {
     throw new ApiError('sale_not_paid', `sale ${sale.id} has status ${sale.status}`);
   }
-  const terminalId = await selectTerminalId(context, sale);
+  const isReplay = (await getRefundRef(context.db, request.refundId).get()).exists;
+  const terminalId = isReplay ? undefined : await selectTerminalId(context, sale);
   const { refund, isNew } = await storeRefund(context, uid, request, terminalId);
   if (refund.transactionId !== sale.id) {
     throw new ApiError('invalid_request', `refundId ${refund.id} belongs to another sale`);

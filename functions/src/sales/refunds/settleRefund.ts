@@ -37,10 +37,8 @@ export async function writeCompletedRefund(
 ): Promise<Refund> {
   const restockedLines = refund.restock ? refund.lines : [];
   const stockChanges = restockedLines.map(({ productId, qty }) => ({ productId, qtyDelta: qty }));
-  const [writeStock, writeSummary] = await Promise.all([
-    prepareStockUpdate(db, dbTransaction, refund.ownerId, stockChanges),
-    prepareSummaryUpdate(db, dbTransaction, buildRefundSummary(refund)),
-  ]);
+  const writeStock = await prepareStockUpdate(db, dbTransaction, refund.ownerId, stockChanges);
+  const writeSummary = await prepareSummaryUpdate(db, dbTransaction, buildRefundSummary(refund));
 
   const completedRefund: Refund = { ...refund, status: 'completed' };
   dbTransaction.set(getRefundRef(db, refund.id), completedRefund);

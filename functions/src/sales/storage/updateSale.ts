@@ -17,11 +17,9 @@ async function writePaidSale(
   const { ownerId, lines } = sale;
   const counterRef = db.collection(RECEIPT_COUNTERS).doc(ownerId);
   const stockChanges = lines.map(({ productId, qty }) => ({ productId, qtyDelta: -qty }));
-  const [counter, writeStock, writeSummary] = await Promise.all([
-    dbTransaction.get(counterRef),
-    prepareStockUpdate(db, dbTransaction, ownerId, stockChanges),
-    prepareSummaryUpdate(db, dbTransaction, buildSaleSummary(sale)),
-  ]);
+  const counter = await dbTransaction.get(counterRef);
+  const writeStock = await prepareStockUpdate(db, dbTransaction, ownerId, stockChanges);
+  const writeSummary = await prepareSummaryUpdate(db, dbTransaction, buildSaleSummary(sale));
 
   const receiptNumber = Number(counter.get('lastReceiptNumber') ?? 0) + 1;
   const numberedSale = { ...sale, receiptNumber };

@@ -74,10 +74,19 @@ export async function pairTerminal(
   const status = await terminal.getStatus(terminalId);
   const paired = { id: terminalId, ownerId: uid, label, status, pairedAt: context.getTime() };
 
+  // Reading the pairing of every candidate serializes two calls that pair different terminals.
+  const assignments = await listAssignments(context.db, uid);
+  const previous = await findPairedTerminal(context.db, uid);
+  const candidateIds = [
+    ...assignments.map((other) => other.terminalId),
+    previous?.id ?? terminalId,
+  ];
   const pairings = context.db.collection(TERMINALS);
   await runTransaction(context.db, async (dbTransaction) => {
-    const { docs } = await dbTransaction.get(pairings.where('ownerId', '==', uid));
-    docs.filter(({ id }) => id !== terminalId).forEach(({ ref }) => dbTransaction.delete(ref));
+    const snapshots = await dbTransaction.getAll(...candidateIds.map((id) => pairings.doc(id)));
+    snapshots
+      .filter((snapshot) => snapshot.id !== terminalId && snapshot.get('ownerId') === uid)
+      .forEach((snapshot) => dbTransaction.delete(snapshot.ref));
     dbTransaction.set(pairings.doc(terminalId), paired);
   });
   return paired;
