@@ -27,6 +27,8 @@ const PAGE_SIZE = 500;
  * this many documents behind the newest.
  */
 const CURSOR_OVERLAP = 8;
+/** A listener holds its whole result and processes it at each change, so it is kept this small. */
+const MAX_LIVE_RESULT_SIZE = 24;
 const MICROSECONDS_PER_SECOND = 1_000_000;
 
 function getSyncedAt(snapshot: DocumentSnapshot): number {
@@ -63,7 +65,7 @@ function queryPage(firestore: Firestore, uid: string, cursor: SyncCursor | undef
   );
 }
 
-/** Listens to the page after `initialCursor`, and moves on to the next whenever a page is full. */
+/** Listens to the page after `initialCursor`, and moves the cursor on as the page fills. */
 export function subscribeToProducts(
   firestore: Firestore,
   uid: string,
@@ -90,9 +92,8 @@ export function subscribeToProducts(
         changedDocuments.clear();
         const last = snapshot.docs[snapshot.size - 1 - CURSOR_OVERLAP];
         if (last) cursor = { syncedAt: getSyncedAt(last), productId: last.id };
-        const isLast = snapshot.size < PAGE_SIZE;
-        onPage({ records, cursor, isLast });
-        if (!isLast) restart();
+        onPage({ records, cursor, isLast: snapshot.size < PAGE_SIZE });
+        if (snapshot.size > MAX_LIVE_RESULT_SIZE) restart();
       },
       handleError,
     );

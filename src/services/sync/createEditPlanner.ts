@@ -63,7 +63,11 @@ function diffFields(original: Product, input: ProductInput): FieldChanges | unde
   };
 }
 
-export function createEditPlanner(index: CatalogIndex, uid: string, device: Device): EditPlanner {
+export function createEditPlanner(
+  index: CatalogIndex,
+  uid: string,
+  device: Pick<Device, 'createId' | 'getTime'>,
+): EditPlanner {
   const edits: ProductEdit[] = [];
   const plannedProducts = new Map<string, Product>();
   const plannedHolderIds = { sku: new Map<string, string>(), barcode: new Map<string, string>() };

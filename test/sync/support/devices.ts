@@ -66,3 +66,11 @@ export async function listServerProducts(uid: string): Promise<Product[]> {
   const documents = await listServerDocuments('products', uid);
   return documents.flatMap((document) => productSchema.safeParse(document).data ?? []);
 }
+
+export async function deleteServerProducts(uid: string): Promise<void> {
+  const db = getAdminFirestore();
+  const { docs } = await db.collection('products').where('ownerId', '==', uid).select().get();
+  const batch = db.batch();
+  for (const document of docs) batch.delete(document.ref);
+  await batch.commit();
+}

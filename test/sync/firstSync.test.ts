@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+
+import { findProducts } from '@snaptill/domain';
+
+import { buildProduct } from '../support/buildProduct';
+import { getAdminFirestore } from '../support/emulator';
+import { seedProducts } from '../support/seedCatalog';
+import { countRestartReads } from './support/countRestartReads';
+import { closeDevices, createDevice, deleteServerProducts, openDevice } from './support/devices';
+import { waitUntil } from './support/waitUntil';
+
+/** More than two pages. */
+const PRODUCT_COUNT = 1_100;
+const uid = randomUUID();
+const products = Array.from({ length: PRODUCT_COUNT }, (_item, index) =>
+  buildProduct({ ownerId: uid, name: `Item ${index}` }),
+);
+
+beforeAll(() => seedProducts(getAdminFirestore(), products));
+afterEach(closeDevices);
+// Every document in the collection slows the emulator's queries for the other tests.
+afterAll(() => deleteServerProducts(uid));
+
+it('downloads in pages and reports its progress', async () => {
+  const device = await createDevice(uid).launch();
+  const loadedCounts = new Set();
+  device.session.catalog.subscribe(({ firstSync }) => loadedCounts.add(firstSync.loadedCount));
+
+  await device.waitUntilSynced();
+
+  expect([...loadedCounts].filter(Boolean)).toEqual([500, 992, PRODUCT_COUNT]);
+});
+
+it('finds the last product after an offline restart', async () => {
+  const device = await openDevice(uid);
+  device.setConnected(false);
+
+  await device.restart();
+
+  expect(findProducts(device.catalog.index, 'item 1099')).toEqual([products.at(-1)]);
+});
+
+it('resumes from the stored page after a kill', async () => {
+  const device = await createDevice(uid).launch();
+  device.session.catalog.subscribe(({ firstSync }) => {
+    if (firstSync.loadedCount > 0) device.setConnected(false);
+  });
+  await waitUntil(() => device.storage.findKeys('manifest').length > 0);
+
+  await device.restart();
+  expect(device.catalog.firstSync).toEqual({ status: 'failed', loadedCount: 500 });
+
+  const loadedCounts = new Set();
+  device.session.catalog.subscribe(({ firstSync }) => loadedCounts.add(firstSync.loadedCount));
+  device.setConnected(true);
+  await device.waitUntilSynced();
+  expect([...loadedCounts]).toEqual([500, 992, PRODUCT_COUNT]);
+});
+
+it('downloads a corrupt chunk again', async () => {
+  const device = await openDevice(uid);
+  await device.kill();
+  device.storage.values.set(device.storage.findKeys('chunks')[0], '[{"value":{"id":');
+
+  await device.launch();
+  await device.waitUntilSynced();
+
+  expect(device.listProducts()).toHaveLength(PRODUCT_COUNT);
+});
+
+it('reads at most 20 documents at a restart with nothing changed', async () => {
+  const device = await openDevice();
+  const ownProducts = products
+    .slice(0, 100)
+    .map(({ name }) => buildProduct({ name, ownerId: device.uid }));
+  await device.kill();
+  await seedProducts(getAdminFirestore(), ownProducts);
+
+  const readCount = await countRestartReads(await openDevice(device.uid));
+
+  expect(readCount).toBeGreaterThan(0);
+  expect(readCount).toBeLessThanOrEqual(20);
+});

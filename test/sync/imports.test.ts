@@ -1,0 +1,46 @@
+import { buildProduct } from '../support/buildProduct';
+import { getAdminFirestore } from '../support/emulator';
+import { seedProducts } from '../support/seedCatalog';
+import {
+  closeDevices,
+  listServerDocuments,
+  listServerProducts,
+  openDevice,
+} from './support/devices';
+
+afterEach(closeDevices);
+
+function buildChanges(count) {
+  return Array.from({ length: count }, (_item, index) => ({
+    input: { name: `Item ${index}`, sku: `SKU-${index}`, priceMinor: 100, stock: 1, taxIds: [] },
+  }));
+}
+
+it('uploads every product but the one whose SKU another device took', async () => {
+  const device = await openDevice();
+  device.setConnected(false);
+  await device.catalog.saveProducts(buildChanges(45));
+  await seedProducts(getAdminFirestore(), [buildProduct({ ownerId: device.uid, sku: 'sku-7' })]);
+
+  device.setConnected(true);
+  await device.connection.flushOutbox();
+
+  expect(await listServerProducts(device.uid)).toHaveLength(45);
+  expect(device.notices).toMatchObject([{ title: "“Item 7” wasn't added" }]);
+});
+
+it('changes the SKUs of more products than one transaction may check', async () => {
+  const device = await openDevice();
+  await device.catalog.saveProducts(buildChanges(25));
+
+  await device.catalog.saveProducts(
+    device
+      .listProducts()
+      .map((original) => ({ original, input: { ...original, sku: `NEW-${original.sku}` } })),
+  );
+  await device.connection.flushOutbox();
+
+  const products = await listServerProducts(device.uid);
+  expect(products.filter(({ sku }) => sku.startsWith('NEW-'))).toHaveLength(25);
+  expect(await listServerDocuments('skuReservations', device.uid)).toHaveLength(25);
+});
