@@ -2,7 +2,7 @@ import { computeOrderTotals, MAX_PRICE_MINOR } from '@snaptill/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Row, showErrorToast } from '../../components/ui';
+import { Button, Column, showErrorToast } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useSession, useSessionStore } from '../../hooks/useSession';
 import { t } from '../../i18n';
@@ -29,27 +29,17 @@ export function CashScreen(): ReactNode {
       setTender({ amountMinor, isTyped: true });
   };
 
-  const hasTender = tender.amountMinor > 0;
-  const isCovered = hasTender && tender.amountMinor >= totalMinor;
+  const isCovered = tender.amountMinor >= totalMinor;
   return (
     <Screen
       title={t('checkout.cash.title')}
       footer={
-        <Row gap="sm">
-          <Button
-            label={t('checkout.cash.exact')}
-            variant={hasTender ? 'secondary' : 'primary'}
-            onPress={() => cashPayment.run(totalMinor)}
-            style={styles.exact}
-          />
-          <Button
-            label={t('checkout.order.complete')}
-            isDisabled={!isCovered}
-            isBusy={isCovered && cashPayment.isBusy}
-            onPress={() => cashPayment.run(tender.amountMinor)}
-            style={styles.complete}
-          />
-        </Row>
+        <Button
+          label={t('checkout.order.complete')}
+          isDisabled={!isCovered}
+          isBusy={isCovered && cashPayment.isBusy}
+          onPress={() => cashPayment.run(tender.amountMinor)}
+        />
       }
     >
       <Column gap="md" style={styles.content}>
@@ -57,6 +47,7 @@ export function CashScreen(): ReactNode {
         <TenderChips
           totalMinor={totalMinor}
           tenderedMinor={tender.amountMinor}
+          onExact={() => cashPayment.run(totalMinor)}
           onSelect={(amountMinor) => setTender({ amountMinor, isTyped: false })}
         />
         <Keypad onKey={handleKey} />
@@ -65,8 +56,4 @@ export function CashScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  exact: { flex: 2 },
-  complete: { flex: 3 },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -4,7 +4,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 
 import { CameraPermissionGate, Viewfinder } from '../../components/scanner';
-import { Button } from '../../components/ui';
+import { Button, Column } from '../../components/ui';
 import { useSession, useSessionStore } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,6 +13,9 @@ import { CartStrip } from './CartStrip';
 import { createScanFilter } from './scan/createScanFilter';
 import { UnknownCodeCard } from './scan/UnknownCodeCard';
 import { useAddProduct } from './useAddProduct';
+
+/** Reserved from the start, so that the framing corners stay still when a result appears. */
+const RESULT_AREA_HEIGHT = 190;
 
 /** Scans continuously: each code that comes into view adds its product to the cart. */
 export function ScanItemsScreen({ navigation }: ScreenProps<'ScanItems'>): ReactNode {
@@ -51,15 +54,17 @@ export function ScanItemsScreen({ navigation }: ScreenProps<'ScanItems'>): React
         onCameraReady={scanFilter.holdLastCode}
         onBarcode={handleBarcode}
       >
-        {lastProductId !== undefined && <CartRow lineId={lastProductId} />}
-        {lastCode !== undefined && lastProductId === undefined && (
-          <UnknownCodeCard
-            code={lastCode}
-            onCreate={() => navigation.navigate('ProductForm', { scannedBarcode: lastCode })}
-            onSkip={() => setLastCode(undefined)}
-          />
-        )}
-        <CartStrip onReview={() => navigation.replace('ReviewOrder')} />
+        <Column gap="md" justify="flex-end" style={{ minHeight: RESULT_AREA_HEIGHT }}>
+          {lastProductId !== undefined && <CartRow lineId={lastProductId} />}
+          {lastCode !== undefined && lastProductId === undefined && (
+            <UnknownCodeCard
+              code={lastCode}
+              onCreate={() => navigation.navigate('ProductForm', { scannedBarcode: lastCode })}
+              onSkip={() => setLastCode(undefined)}
+            />
+          )}
+          <CartStrip onReview={() => navigation.replace('ReviewOrder')} />
+        </Column>
       </Viewfinder>
     </CameraPermissionGate>
   );

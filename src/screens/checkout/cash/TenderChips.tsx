@@ -2,18 +2,29 @@ import { suggestTenders } from '@snaptill/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '../../../components/ui';
+import { Button, Chip } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 
 interface TenderChipsProps {
   totalMinor: number;
   tenderedMinor: number;
+  /** Completes the sale at once. */
+  onExact: () => void;
   onSelect: (tenderedMinor: number) => void;
 }
 
-/** The amounts that a customer is likely to hand over. */
-export function TenderChips({ totalMinor, tenderedMinor, onSelect }: TenderChipsProps): ReactNode {
+/**
+ * The amounts that a customer is likely to hand over. Exact is here and not in the footer, where a
+ * double tap on the previous screen's Cash button would press it.
+ */
+export function TenderChips({
+  totalMinor,
+  tenderedMinor,
+  onExact,
+  onSelect,
+}: TenderChipsProps): ReactNode {
   const money = useMoney();
   return (
     <ScrollView
@@ -22,6 +33,12 @@ export function TenderChips({ totalMinor, tenderedMinor, onSelect }: TenderChips
       style={styles.list}
       contentContainerStyle={styles.content}
     >
+      <Button
+        label={t('checkout.cash.exact')}
+        size="small"
+        onPress={onExact}
+        style={styles.exact}
+      />
       {suggestTenders(totalMinor, money.currency).map((amountMinor) => (
         <Chip
           key={amountMinor}
@@ -35,11 +52,13 @@ export function TenderChips({ totalMinor, tenderedMinor, onSelect }: TenderChips
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  // The vertical padding leaves room for the button's shadow.
+  list: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
   content: {
     flexGrow: 1,
-    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
+  exact: { flexGrow: 1 },
 });
