@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createWriteStream, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -26,11 +26,19 @@ export interface ProcessOptions {
   onCrash(error: StartupError): void;
 }
 
-function signalGroup(pid: number | undefined, signal: NodeJS.Signals): void {
-  try {
-    if (pid !== undefined) process.kill(-pid, signal);
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ESRCH') throw error;
+function listChildPids(pid: number): number[] {
+  const { stdout } = spawnSync('pgrep', ['-P', String(pid)], { encoding: 'utf8' });
+  return (stdout?.match(/\d+/g) ?? []).map(Number);
+}
+
+/** Kills the process group `pid`, and those of its children: the Firebase CLI gives Java its own. */
+function killProcessGroups(pid: number): void {
+  for (const groupId of [...listChildPids(pid), pid]) {
+    try {
+      process.kill(-groupId, 'SIGKILL');
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== 'ESRCH') throw error;
+    }
   }
 }
 
@@ -59,7 +67,7 @@ export async function startProcess(options: ProcessOptions): Promise<Service> {
     isClosing = true;
     child.kill('SIGINT');
     await Promise.race([exited, sleep(STOP_TIMEOUT_MS, undefined, { ref: false })]);
-    signalGroup(child.pid, 'SIGKILL');
+    if (child.pid !== undefined) killProcessGroups(child.pid);
   }
 
   const ready = new Promise<void>((resolve, reject) => {

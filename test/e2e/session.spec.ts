@@ -1,12 +1,15 @@
+import { buildDemoCatalog } from '../../dev/demoShop/buildDemoCatalog';
+import { getAdminFirestore } from '../support/emulator';
+import { seedProducts } from '../support/seedCatalog';
 import { expect, test } from './support/fixtures';
 import { signInThroughPage } from './support/signInThroughPage';
 
 test('the session survives a reload', async ({ page }) => {
-  await signInThroughPage(page);
+  const uid = await signInThroughPage(page);
 
   await page.reload();
+  // Only a user who is still signed in can receive a product that the device has never stored.
+  await seedProducts(getAdminFirestore(), buildDemoCatalog(uid, Date.now()).products);
 
-  // The header shows Online only after Firestore has accepted the restored user's token.
-  await expect(page.getByText('Online', { exact: true })).toBeVisible();
-  await expect(page.getByText('No products yet')).toBeVisible();
+  await expect(page.getByText('Avocado')).toBeVisible();
 });

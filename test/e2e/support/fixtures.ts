@@ -1,4 +1,4 @@
-import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page, type Request } from '@playwright/test';
 
 import { LOOPBACK_HOST } from '../../../dev/stack/addresses';
 import { currentStack } from '../../../dev/stack/currentStack';
@@ -23,6 +23,17 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true }).last();
 }
 
+/** Makes the app end its Firestore listeners, for which closing the context leaves no time. */
+async function endListeners(page: Page): Promise<void> {
+  if (!page.url().startsWith(currentStack.urls.app)) return;
+  const isTermination = (request: Request) => request.url().includes('TYPE=terminate');
+  // A page that never signed in, or that is closing, sends no such request.
+  await Promise.allSettled([
+    page.waitForRequest(isTermination, { timeout: 1_000 }).then((request) => request.response()),
+    page.evaluate(() => dispatchEvent(new Event('pagehide'))),
+  ]);
+}
+
 export const test = base.extend<Fixtures>({
   async context({ context }, use) {
     await context.route(
@@ -35,6 +46,8 @@ export const test = base.extend<Fixtures>({
     const uncaughtErrors: Error[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
     await use(context);
+    await context.setOffline(false);
+    await Promise.all(context.pages().map(endListeners));
     expect(uncaughtErrors, 'uncaught errors in the page').toEqual([]);
   },
 
