@@ -18,7 +18,7 @@ export const EXPORT_PERIODS = [
 export type ExportPeriod = (typeof EXPORT_PERIODS)[number];
 
 /** Returns the YYYY-MM-DD date of `time` in the device's time zone. */
-export function formatLocalDate(time: number | Date): string {
+export function getDeviceDate(time: number | Date): string {
   return lightFormat(time, 'yyyy-MM-dd');
 }
 
@@ -41,5 +41,5 @@ export function getPeriodRange(period: ExportPeriod, time: number): LocalDateRan
     thisYear: getCurrent(startOfYear),
     lastYear: getPrevious(startOfYear),
   }[period];
-  return { fromLocalDate: formatLocalDate(firstDay), toLocalDate: formatLocalDate(lastDay) };
+  return { fromLocalDate: getDeviceDate(firstDay), toLocalDate: getDeviceDate(lastDay) };
 }

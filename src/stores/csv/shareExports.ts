@@ -8,7 +8,7 @@ import {
 
 import { fetchSalesForExport, type LocalDateRange } from '../../services/sales/fetchSalesForExport';
 import type { SyncSession } from '../sync/SyncSession';
-import { formatLocalDate } from './exportPeriods';
+import { getDeviceDate } from './exportPeriods';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 export async function shareProducts(session: SyncSession): Promise<void> {
@@ -20,7 +20,7 @@ export async function shareProducts(session: SyncSession): Promise<void> {
     session.taxes.getState().taxes,
     { currency: session.profile.getState().profile.currency, locale: device.locale },
   );
-  await csvFiles.shareFile(`products-${formatLocalDate(device.getTime())}.csv`, text);
+  await csvFiles.shareFile(`products-${getDeviceDate(device.getTime())}.csv`, text);
 }
 
 /** Resolves to false, and shares nothing, if `range` has no sale or refund. Rejects with `offline`. */

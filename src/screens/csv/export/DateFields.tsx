@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { PickerField, Row } from '../../../components/ui';
 import { useSession } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
-import { formatLocalDate } from '../../../stores/csv/exportPeriods';
+import { getDeviceDate } from '../../../stores/csv/exportPeriods';
 
 /** Ten years, the longest that tax offices commonly ask for. */
 const MONTH_COUNT = 120;
@@ -29,7 +29,7 @@ export function DateFields({ boundary, localDate, onChange }: DateFieldsProps): 
     const currentMonth = startOfMonth(device.getTime());
     return Array.from({ length: MONTH_COUNT }, (_item, index) => {
       const month = subMonths(currentMonth, index);
-      return { value: formatLocalDate(month), label: monthFormat.format(month) };
+      return { value: getDeviceDate(month), label: monthFormat.format(month) };
     });
   }, [device]);
   const dayOptions = Array.from({ length: getDaysInMonth(date) }, (_item, index) => ({
@@ -38,14 +38,14 @@ export function DateFields({ boundary, localDate, onChange }: DateFieldsProps): 
   }));
 
   function changeDate(month: Date, day: number): void {
-    onChange(formatLocalDate(setDate(month, Math.min(day, getDaysInMonth(month)))));
+    onChange(getDeviceDate(setDate(month, Math.min(day, getDaysInMonth(month)))));
   }
 
   return (
     <Row gap="sm" align="flex-end">
       <PickerField
         label={t(`csv.export.${boundary}.month`)}
-        value={formatLocalDate(startOfMonth(date))}
+        value={getDeviceDate(startOfMonth(date))}
         options={monthOptions}
         onChange={(month) => changeDate(parseISO(month), date.getDate())}
         style={styles.month}
