@@ -14,6 +14,7 @@ import type { AppServices } from '../../../src/services/AppServices';
 import { createMemoryPhotoStore } from '../../fakes/createMemoryPhotoStore';
 import { getAdminAuth } from '../emulator';
 import { fakeCamera } from '../native/mocks/expoCamera';
+import { onMaximumBackoff } from '../onMaximumBackoff';
 import { createTestDevice, type TestDevice } from './createTestDevice';
 
 type DeviceServices = Omit<AppServices, 'firebase' | 'device'> & { device: TestDevice };
@@ -39,6 +40,10 @@ async function startApp(deviceServices: DeviceServices, uid: string | undefined)
   const firebase = connectToEmulators(currentStack, inMemoryPersistence, randomUUID());
   if (uid) await signInWithCustomToken(firebase.auth, await getAdminAuth().createCustomToken(uid));
   if (!deviceServices.device.isConnected) await disableNetwork(firebase.firestore);
+  onMaximumBackoff(async () => {
+    await disableNetwork(firebase.firestore);
+    if (deviceServices.device.isConnected) await enableNetwork(firebase.firestore);
+  });
 
   const { unmount } = render(<App services={{ ...deviceServices, firebase }} />);
   stopRunningApp = async () => {
