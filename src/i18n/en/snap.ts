@@ -18,7 +18,7 @@ export const snap = {
   },
   recognizing: {
     title: 'Recognising…',
-    message: 'Finding a name, a category and a price.',
+    message: 'Finding its name and price.',
   },
   failed: {
     title: "That snap didn't work",

@@ -52,7 +52,9 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactN
       <Section title={t('inventory.taxes.title')}>
         <TaxChecklist control={control} />
       </Section>
-      <DetailFields control={control} hasSuggestion={hasSuggestion} onBarcodeScan={setBarcode} />
+      <Section title={t('inventory.detail.details')}>
+        <DetailFields control={control} hasSuggestion={hasSuggestion} onBarcodeScan={setBarcode} />
+      </Section>
       <Section title={t('inventory.form.stockSection')}>
         <StockFields control={control} />
       </Section>

@@ -73,6 +73,10 @@ export async function createPurchasesStore(
     if (!receipt) return;
     await setPendingReceipts([...store.getState().pendingReceipts, receipt]);
     await redeemPendingReceipts();
+    // Without this, a seller whose balance has not changed might pay again.
+    if (store.getState().pendingReceipts.includes(receipt)) {
+      notify({ tone: 'info', title: t('snap.buy.pending'), detail: t('snap.buy.pendingDetail') });
+    }
   }
 
   session.onDispose(

@@ -1,33 +1,50 @@
 import type { Product } from '@snaptill/domain';
+import { Image } from 'expo-image';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProductImage } from '../../../components/ProductImage';
-import { Badge, Banner, Column, HeroAmount, Row, Text } from '../../../components/ui';
+import { Badge, Banner, Column, HeroAmount, Row, RowGroup, Text } from '../../../components/ui';
 import { usePhotoUri } from '../../../hooks/useCatalog';
 import { useMoney } from '../../../hooks/useMoney';
 import { useSessionStore } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
-import { radius } from '../../../theme';
+import { spacing } from '../../../theme';
 import { describeStock } from '../describeStock';
 
 /** Fractions of the window's height, which leave the price and the taxes in view. */
-const PHOTO_HEIGHT = 0.26;
+const PHOTO_HEIGHT = 0.24;
 const INITIALS_HEIGHT = 0.15;
+
+/** The whole photo, on a blurred copy that fills the rest of the width. */
+function HeroPhoto({ product }: { product: Product }): ReactNode {
+  const uri = usePhotoUri(product.photoPath, 'full');
+  const thumbnailUri = usePhotoUri(product.photoPath, 'thumbnail');
+  const height = useWindowDimensions().height * (uri ? PHOTO_HEIGHT : INITIALS_HEIGHT);
+  return (
+    <View aria-hidden style={styles.photo}>
+      <ProductImage name={product.name} uri={thumbnailUri} size={height} style={styles.initials} />
+      {uri && (
+        <>
+          <Image source={thumbnailUri} blurRadius={32} style={StyleSheet.absoluteFill} />
+          <Image source={uri} contentFit="contain" style={StyleSheet.absoluteFill} />
+        </>
+      )}
+    </View>
+  );
+}
 
 /** The photo, name, price and chips at the top of Product detail. */
 export function ProductHero({ product }: { product: Product }): ReactNode {
   const money = useMoney();
-  const photoUri = usePhotoUri(product.photoPath, 'full');
   const isPending = useSessionStore('catalog', (state) => state.pendingProductIds.has(product.id));
-  const imageHeight = useWindowDimensions().height * (photoUri ? PHOTO_HEIGHT : INITIALS_HEIGHT);
   const stock = describeStock(product);
 
   return (
-    <>
-      <ProductImage name={product.name} uri={photoUri} size={imageHeight} style={styles.image} />
-      <Column gap="sm">
+    <RowGroup>
+      <HeroPhoto product={product} />
+      <Column gap="sm" style={styles.summary}>
         <Column>
           <Text variant="title" role="heading">
             {product.name}
@@ -39,19 +56,21 @@ export function ProductHero({ product }: { product: Product }): ReactNode {
           {product.sku && <Badge label={t('inventory.detail.sku', { sku: product.sku })} />}
           {isPending && <Badge label={t('inventory.pending')} tone="primary" icon={CloudUpload} />}
         </Row>
+        {stock.needsCheck && (
+          <Banner
+            tone="warning"
+            title={t('inventory.stock.check')}
+            message={t('inventory.stock.checkDetail')}
+          />
+        )}
       </Column>
-      {stock.needsCheck && (
-        <Banner
-          tone="warning"
-          title={t('inventory.stock.check')}
-          message={t('inventory.stock.checkDetail')}
-        />
-      )}
-    </>
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { width: '100%', borderRadius: radius.card },
+  photo: { overflow: 'hidden' },
+  initials: { width: '100%', borderRadius: 0 },
+  summary: { padding: spacing.lg, paddingTop: spacing.md },
   chips: { flexWrap: 'wrap' },
 });

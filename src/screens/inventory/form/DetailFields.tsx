@@ -12,7 +12,7 @@ interface DetailFieldsProps extends SuggestibleFieldsProps {
   onBarcodeScan: (barcode: string) => void;
 }
 
-/** Description, SKU and barcode. */
+/** SKU, barcode and description. */
 export function DetailFields(props: DetailFieldsProps): ReactNode {
   const { control, onBarcodeScan } = props;
   const { device } = useSession().services;

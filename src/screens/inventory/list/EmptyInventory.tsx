@@ -1,10 +1,12 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, ErrorState, SkeletonList } from '../../../components/ui';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOnline, useSession, useSessionStore } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
+import { spacing } from '../../../theme';
 import { useSnapsBalance } from '../../snap/useSnapsBalance';
 import { FirstSyncStatus } from './FirstSyncStatus';
 import { SetupChecklist } from './SetupChecklist';
@@ -29,7 +31,7 @@ export function EmptyInventory(): ReactNode {
     );
   }
   return (
-    <>
+    <View style={styles.content}>
       <EmptyState
         illustration="products"
         title={t('inventory.empty.title')}
@@ -44,6 +46,11 @@ export function EmptyInventory(): ReactNode {
         />
       </EmptyState>
       <SetupChecklist />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // EmptyState pads itself. Without the screen's padding too, the checklist fits on most phones.
+  content: { flexGrow: 1, marginTop: -spacing.xl },
+});

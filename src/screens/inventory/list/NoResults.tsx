@@ -26,12 +26,7 @@ function getTexts(query: string, filter: StockFilter): { title: string; message:
 export function NoResults({ query, filter, onShowAll }: NoResultsProps): ReactNode {
   return (
     <EmptyState illustration="search" {...getTexts(query.trim(), filter)}>
-      <Button
-        label={t('inventory.noResults.showAll')}
-        variant="tinted"
-        size="small"
-        onPress={onShowAll}
-      />
+      <Button label={t('inventory.noResults.showAll')} variant="secondary" onPress={onShowAll} />
     </EmptyState>
   );
 }

@@ -62,6 +62,7 @@ export function ProductList(): ReactNode {
       renderItem={renderRow}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
