@@ -48,9 +48,13 @@ const ACTIONS = {
   /** The server applies the outbox, and the app is killed before it stores any acknowledgement. */
   async loseAcknowledgements({ device }) {
     const values = new Map(device.storage.values);
+    device.storage.writes = [];
     device.setConnected(true);
     await flushIfOnline(device);
     await device.kill();
+    // The app waits for these writes before it sends a sale, so no kill can lose them.
+    for (const { key, value } of device.storage.writes)
+      if (key.includes('outbox')) values.set(key, value);
     device.storage.values = values;
     await device.launch();
   },

@@ -21,14 +21,14 @@ import type { ProductRecord, SyncCursor } from '../sync/productRecord';
 import type { ProductPage, Unsubscribe } from '../sync/SyncServer';
 import { keepSubscribed } from './keepSubscribed';
 
-const PAGE_SIZE = 500;
+/** A listener holds its whole result and processes it at each change, so the live one is small. */
+const LIVE_PAGE_SIZE = 32;
+const CATCH_UP_PAGE_SIZE = 500;
 /**
  * Concurrent writes can commit in another order than their server timestamps, so the cursor stays
  * this many documents behind the newest.
  */
 const CURSOR_OVERLAP = 8;
-/** A listener holds its whole result and processes it at each change, so it is kept this small. */
-const MAX_LIVE_RESULT_SIZE = 24;
 const MICROSECONDS_PER_SECOND = 1_000_000;
 
 function getSyncedAt(snapshot: DocumentSnapshot): number {
@@ -55,17 +55,22 @@ function queryProducts(firestore: Firestore, uid: string): Query {
   return query(collection(firestore, 'products'), where('ownerId', '==', uid));
 }
 
-function queryPage(firestore: Firestore, uid: string, cursor: SyncCursor | undefined): Query {
+function queryPage(
+  firestore: Firestore,
+  uid: string,
+  cursor: SyncCursor | undefined,
+  pageSize: number,
+): Query {
   return query(
     queryProducts(firestore, uid),
     orderBy('syncedAt'),
     orderBy(documentId()),
     ...(cursor ? [startAfter(toTimestamp(cursor.syncedAt), cursor.productId)] : []),
-    limit(PAGE_SIZE),
+    limit(pageSize),
   );
 }
 
-/** Listens to the page after `initialCursor`, and moves the cursor on as the page fills. */
+/** Listens to the page after `initialCursor`, and moves on to the next whenever a page is full. */
 export function subscribeToProducts(
   firestore: Firestore,
   uid: string,
@@ -74,10 +79,12 @@ export function subscribeToProducts(
   onError: () => void,
 ): Unsubscribe {
   let cursor = initialCursor;
+  let isCatchingUp = false;
   return keepSubscribed(({ restart, handleError }) => {
+    const pageSize = isCatchingUp ? CATCH_UP_PAGE_SIZE : LIVE_PAGE_SIZE;
     const changedDocuments = new Map<string, DocumentSnapshot>();
     return onSnapshot(
-      queryPage(firestore, uid, cursor),
+      queryPage(firestore, uid, cursor, pageSize),
       { includeMetadataChanges: true },
       (snapshot) => {
         // A document leaves the page when a newer version sorts past its end, never by deletion.
@@ -92,8 +99,11 @@ export function subscribeToProducts(
         changedDocuments.clear();
         const last = snapshot.docs[snapshot.size - 1 - CURSOR_OVERLAP];
         if (last) cursor = { syncedAt: getSyncedAt(last), productId: last.id };
-        onPage({ records, cursor, isLast: snapshot.size < PAGE_SIZE });
-        if (snapshot.size > MAX_LIVE_RESULT_SIZE) restart();
+        const isFull = snapshot.size === pageSize;
+        onPage({ records, cursor, isLast: !isFull });
+        if (!isFull && !isCatchingUp) return;
+        isCatchingUp = isFull;
+        restart();
       },
       handleError,
     );

@@ -3,7 +3,7 @@ import type { LocalCatalog } from './LocalCatalog';
 import { RetryTimer } from './RetryTimer';
 
 /** A bulk change dirties every chunk at each step. This rate keeps the rewriting in proportion. */
-const MAX_RECORDS_PER_SECOND = 5_000;
+const MAX_RECORDS_PER_SECOND = 2_500;
 
 /** Decides when the local catalogue is stored. What a kill loses is downloaded or replayed again. */
 export class Checkpointer {

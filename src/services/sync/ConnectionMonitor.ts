@@ -34,6 +34,8 @@ export class ConnectionMonitor {
         this.isReachable = false;
         this.publish();
       }, GRACE_PERIOD_MS);
+      // The SDK's own backoff can be a minute long.
+      this.reconnect();
     }
   }
 

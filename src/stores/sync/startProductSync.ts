@@ -15,11 +15,7 @@ export function startProductSync(context: SyncContext, store: StoreApi<CatalogSt
     context.notify(buildMirrorFailedNotice()),
   );
   context.onDispose(() => checkpointer.stop());
-  localCatalog.subscribe(({ hasOutboxChanged }) => {
-    const isDrained = hasOutboxChanged && localCatalog.outbox.getPendingCount() === 0;
-    if (isDrained) void checkpointer.saveNow();
-    else checkpointer.requestSave();
-  });
+  localCatalog.subscribe(() => checkpointer.requestSave());
 
   let isCountRequested = false;
 

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../../src/services/device/KeyValueStora
 /** AsyncStorage in memory. It logs its writes and can be made to fail. */
 export class MemoryStorage implements KeyValueStorage {
   /** Every value that was stored, in order. */
-  writes: { key: string; length: number }[] = [];
+  writes: { key: string; value: string }[] = [];
   /** Writes and removals succeed this many more times, and then reject. */
   remainingWriteCount = Infinity;
 
@@ -16,7 +16,7 @@ export class MemoryStorage implements KeyValueStorage {
   async setItem(key: string, value: string): Promise<void> {
     this.countWrite();
     this.values.set(key, value);
-    this.writes.push({ key, length: value.length });
+    this.writes.push({ key, value });
   }
 
   async removeItem(key: string): Promise<void> {
