@@ -43,7 +43,7 @@ export const sales = {
     emptyTitle: 'No sales yet',
     emptyMessage: 'Your sales, receipts and takings appear here after your first payment.',
     startSale: 'Start a sale',
-    offline: 'Sales from other devices appear once you reconnect.',
+    offline: 'This updates when you reconnect.',
     olderOffline: 'Reconnect to see older sales.',
     olderFailed: "Couldn't load older sales.",
   },
@@ -60,7 +60,7 @@ export const sales = {
     openReportLabel: 'Open the sales report',
     chart: 'Takings by day. {{days}}',
     emptyChart: 'No takings on any day.',
-    unsyncedOnly: 'Only cash sales that are waiting to sync are counted.',
+    unsyncedOnly: 'Counting unsynced cash sales only.',
     offline: 'Reconnect to see your takings.',
     failed: "Couldn't load your takings.",
   },
@@ -96,7 +96,7 @@ export const sales = {
       manualMessage: "Look for this payment in the terminal's own history, then record the result.",
       question: 'Was the card charged?',
       instructions:
-        'Open the transaction history on the terminal and look for {{amount}} at {{time}}. A payment that was reversed there counts as not charged.',
+        'Open the transaction history on the terminal and look for {{amount}} on {{time}}. A payment that was reversed there counts as not charged.',
       yes: 'The card was charged',
       no: "The card wasn't charged",
       paid: 'The payment went through',
@@ -120,27 +120,27 @@ export const sales = {
     paidLate: {
       title: 'A payment went through late',
       message:
-        'The card payment of {{amount}} at {{time}} was approved after all, so the sale is paid. If the customer also paid another way, refund one of the two.',
+        'The card payment of {{amount}} on {{time}} was approved after all, so the sale is paid. If the customer also paid another way, refund one of the two.',
     },
     reversed: {
       title: 'A charge was returned',
       message:
-        'The card was charged {{amount}} after you cancelled the sale at {{time}}. The money has been returned to the card.',
+        'The card was charged for the cancelled sale of {{amount}} on {{time}}. The money has been returned to the card.',
     },
     reversing: {
       title: "A charge isn't returned yet",
       message:
-        "The card was charged for the unfinished sale of {{amount}} at {{time}}, and returning it failed. We'll keep trying; you can follow it in Sales.",
+        "The card was charged for the unfinished sale of {{amount}} on {{time}}, and returning it failed. We'll keep trying; you can follow it in Sales.",
     },
     notReversed: {
       title: 'Refund this card on the terminal',
       message:
-        "The card was charged for the unfinished sale of {{amount}} at {{time}}, and we can't return it. Refund it on the terminal itself.",
+        "The card was charged for the unfinished sale of {{amount}} on {{time}}, and we can't return it. Refund it on the terminal itself.",
     },
     manualCheck: {
       title: 'Check a payment on your terminal',
       message:
-        "We still don't know whether the card was charged {{amount}} at {{time}}. Look in the terminal's own history, then record the result on the sale.",
+        "We still don't know whether the card was charged {{amount}} on {{time}}. Look in the terminal's own history, then record the result on the sale.",
     },
   },
   receipt: {

@@ -1,6 +1,5 @@
-import { formatLocalDateTime, type Transaction } from '@snaptill/domain';
+import { formatLocalDateTime, memoize, type Transaction } from '@snaptill/domain';
 
-import { memoize } from '../../../packages/domain/src/money/memoize';
 import { getSaleTime } from '../../stores/sales/buildSalesList';
 
 const FORMAT_OPTIONS = {

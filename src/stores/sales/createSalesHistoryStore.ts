@@ -14,6 +14,8 @@ export interface SalesHistoryState {
   /** The server's newest sales, newest first. */
   sales: readonly Transaction[];
   hasMore: boolean;
+  /** Starts following the sales. Nothing is read until a screen calls this. */
+  start(): void;
   loadMore(): void;
   retryLoad(): void;
 }
@@ -23,12 +25,18 @@ export interface SalesHistoryState {
  * falls. Its limit doubles with each page, which keeps all reads below twice the last limit.
  */
 export function createSalesHistoryStore(context: SalesContext): StoreApi<SalesHistoryState> {
+  let isStarted = false;
   let saleCount = FIRST_PAGE_SIZE;
 
   const store = createStore<SalesHistoryState>((_set, get) => ({
     status: 'loading',
     sales: [],
     hasMore: false,
+    start() {
+      if (isStarted) return;
+      isStarted = true;
+      load();
+    },
     loadMore() {
       if (get().status !== 'ready' || !get().hasMore) return;
       saleCount *= 2;
@@ -46,6 +54,5 @@ export function createSalesHistoryStore(context: SalesContext): StoreApi<SalesHi
     });
   });
 
-  load();
   return store;
 }

@@ -1,13 +1,14 @@
 import type { Transaction } from '@snaptill/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { CardRow } from '../../../components/CardRow';
 import { Badge, Column, IconTile, Row, Text, Touchable } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { t } from '../../../i18n';
 import type { SaleItem } from '../../../stores/sales/buildSalesList';
-import { createStyles, radius, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatSaleTime } from '../formatSaleDates';
 import { getSaleAppearance, METHOD_ICONS } from '../getSaleAppearance';
 
@@ -29,7 +30,6 @@ function describeLines({ lines }: Transaction): string {
 
 export const SaleRow = memo(function SaleRow(props: SaleRowProps): ReactNode {
   const { sale, isUnsynced, isFirstOfDay, isLastOfDay, onPress } = props;
-  const styles = useStyles();
   const money = useMoney(sale.currency);
   const isPaid = sale.status === 'paid';
   const badge = isUnsynced
@@ -43,7 +43,7 @@ export const SaleRow = memo(function SaleRow(props: SaleRowProps): ReactNode {
   const paidTone = sale.paymentMethod === 'card' ? 'primary' : 'accent';
 
   return (
-    <View style={[styles.frame, isFirstOfDay && styles.first, isLastOfDay && styles.last]}>
+    <CardRow isFirst={isFirstOfDay} isLast={isLastOfDay}>
       <Touchable
         label={[title, amount, badge.label, method, caption].join(', ')}
         onPress={() => onPress(sale.id)}
@@ -72,20 +72,12 @@ export const SaleRow = memo(function SaleRow(props: SaleRowProps): ReactNode {
           </Row>
         </Column>
       </Touchable>
-    </View>
+    </CardRow>
   );
 });
 
-const useStyles = createStyles((colors) => ({
-  frame: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   title: { flex: 1 },
   details: { flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
-}));
+});
