@@ -12,6 +12,8 @@ export interface ImportProgress extends ImportJob {
   /** `paused` waits for `resume` after `error`. `stopped` ended with steps left. */
   status: 'running' | 'paused' | 'finished' | 'stopped';
   error?: unknown;
+  /** True from `stop` until the page in hand is done. */
+  isStopRequested?: boolean;
   createdCount: number;
   updatedCount: number;
   rejections: readonly RowError[];
@@ -64,7 +66,6 @@ export async function createProductImportStore(
   session: SyncSession,
 ): Promise<StoreApi<ProductImportState>> {
   const journal = createImportJournal(session.sellerStorage);
-  let isStopRequested = false;
   let isDisposed = false;
   let watcherCount = 0;
   /** The removal of the previous import's pages, whose keys the next import reuses. */
@@ -97,7 +98,7 @@ export async function createProductImportStore(
     try {
       const outcome = await runImportJob(session, journal, job, {
         isResumed,
-        shouldStop: () => isStopRequested || isDisposed,
+        shouldStop: () => isDisposed || store.getState().progress?.isStopRequested === true,
         onPageDone: addOutcome,
       });
       if (isDisposed) return;
@@ -127,7 +128,6 @@ export async function createProductImportStore(
         removeJob(job);
         throw error;
       }
-      isStopRequested = false;
       void run(job, false);
     },
     resume() {
@@ -135,7 +135,7 @@ export async function createProductImportStore(
       if (progress?.status === 'paused') void run(progress, true);
     },
     stop() {
-      isStopRequested = true;
+      updateProgress({ isStopRequested: true });
       get().resume();
     },
     dismiss() {

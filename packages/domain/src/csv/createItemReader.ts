@@ -17,8 +17,8 @@ export function createItemReader(table: CsvTable, { fields }: ColumnMapping): It
   const optionIndexes = [fields.option1, fields.option2, fields.option3].filter(
     (index) => index !== undefined,
   );
-  const recordsByHandle = new Map<string, string[]>();
   let lastNamedRecord: string[] | undefined;
+  let recordsByHandle: Map<string, string[]> | undefined;
   let namesWithVariants: Set<string> | undefined;
 
   function getOptions(record: string[]): string {
@@ -42,6 +42,15 @@ export function createItemReader(table: CsvTable, { fields }: ColumnMapping): It
     return names;
   }
 
+  function indexRecordsByHandle(): Map<string, string[]> {
+    return new Map(
+      table.records
+        .slice(table.firstDataIndex)
+        .filter((record) => getCell(record, fields.name) !== '')
+        .map((record) => [getCell(record, fields.handle), record]),
+    );
+  }
+
   function isContinuation(record: string[]): boolean {
     return getCell(record, fields.name) === '' && getOptions(record) !== '';
   }
@@ -50,14 +59,16 @@ export function createItemReader(table: CsvTable, { fields }: ColumnMapping): It
     isContinuation,
 
     findItemRecord(record) {
-      const handle = getCell(record, fields.handle);
       if (getCell(record, fields.name) !== '') {
-        if (handle !== '') recordsByHandle.set(handle, record);
         lastNamedRecord = record;
         return record;
       }
-      if (handle !== '') return recordsByHandle.get(handle) ?? record;
-      return isContinuation(record) ? (lastNamedRecord ?? record) : record;
+      const handle = getCell(record, fields.handle);
+      if (handle === '') return isContinuation(record) ? (lastNamedRecord ?? record) : record;
+      if (lastNamedRecord && getCell(lastNamedRecord, fields.handle) === handle)
+        return lastNamedRecord;
+      // Only a file that was sorted has a variant away from its item.
+      return (recordsByHandle ??= indexRecordsByHandle()).get(handle) ?? record;
     },
 
     getName(record, itemRecord) {

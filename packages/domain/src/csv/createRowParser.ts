@@ -1,9 +1,9 @@
 import { MAX_CATEGORY_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_PRODUCT_NAME_LENGTH } from '../limits';
 import type { CatalogRow } from './CatalogRow';
-import { ARCHIVED_HEADER_PATTERN, TRACKER_HEADER_PATTERN } from './columnNames';
+import { ARCHIVED_HEADER_PATTERN, TRACKER_HEADER_PATTERN, type CatalogField } from './columnNames';
 import { convertHtmlToText } from './convertHtmlToText';
-import { inferDecimalSeparator, type DecimalSeparator } from './numberFormat';
-import { createPriceParser, parseCount, parseTaxRate, type GetSeparator } from './parseNumberCells';
+import { createSeparatorGetters, type DecimalSeparator, type GetSeparator } from './numberFormat';
+import { createCountParser, createPriceParser, parseTaxRate } from './parseNumberCells';
 import {
   checkLength,
   getCell,
@@ -45,30 +45,36 @@ export function createRowParser(
   const getHeader = (columnIndex: number | undefined): string =>
     getCell(table.headers, columnIndex);
   const taxColumns = Object.entries(mapping.taxes).filter(([, index]) => index !== undefined);
-  const parsePriceCell = createPriceParser(currency, locale);
   const isTrackerColumn = TRACKER_HEADER_PATTERN.test(getHeader(fields.tracksStock));
   const isArchivedColumn = ARCHIVED_HEADER_PATTERN.test(getHeader(fields.status));
   // The apps that export a handle also keep descriptions as HTML.
   const isHtml = fields.handle !== undefined || /html/i.test(getHeader(fields.description));
 
-  const separatorGetters = table.headers.map((_header, columnIndex): GetSeparator => {
-    let inferred: { separator?: DecimalSeparator } | undefined;
-    return () => {
-      if (decimalSeparator) return decimalSeparator;
-      inferred ??= { separator: inferDecimalSeparator(table, mapping, columnIndex, locale) };
-      return inferred.separator;
+  const separatorGetters = createSeparatorGetters(table, mapping, locale);
+
+  /** Returns a function that reads the cell of `field`, or gives undefined if that cell is empty. */
+  function createNumberReader(
+    field: CatalogField,
+    createParser: (getSeparator: GetSeparator) => (text: string) => number | undefined,
+  ): (record: string[]) => number | undefined {
+    const columnIndex = fields[field];
+    if (columnIndex === undefined) return () => undefined;
+    const parse = createParser(() => decimalSeparator ?? separatorGetters[columnIndex]?.());
+    return (record) => {
+      const text = getCell(record, columnIndex);
+      return text === '' ? undefined : parse(text);
     };
-  });
-
-  function readPrice(record: string[]): number {
-    const columnIndex = getCell(record, fields.storePrice) ? fields.storePrice : fields.price;
-    return parsePriceCell(getCell(record, columnIndex), separatorGetters[columnIndex!]!);
   }
 
-  function readCount(record: string[], columnIndex: number | undefined, label: string) {
-    if (columnIndex === undefined) return undefined;
-    return parseCount(getCell(record, columnIndex), label, separatorGetters[columnIndex]!);
-  }
+  const createPriceReader = (field: CatalogField) =>
+    createNumberReader(field, (getSeparator) => createPriceParser(currency, locale, getSeparator));
+  const createCountReader = (field: CatalogField, label: string) =>
+    createNumberReader(field, (getSeparator) => createCountParser(label, getSeparator));
+  const readPrice = createPriceReader('price');
+  const readStorePrice = createPriceReader('storePrice');
+  const readCount = createCountReader('stock', 'stock count');
+  const readNewCount = createCountReader('newStock', 'stock count');
+  const readThreshold = createCountReader('lowStockThreshold', 'low stock level');
 
   function readAnswer(record: string[], itemRecord: string[], columnIndex: number | undefined) {
     if (columnIndex === undefined) return undefined;
@@ -86,20 +92,23 @@ export function createRowParser(
     row.tracksStock = isTrackerColumn
       ? getCell(record, fields.tracksStock) !== ''
       : readAnswer(record, itemRecord, fields.tracksStock);
-    if (row.tracksStock !== false) {
-      row.stock =
-        readCount(record, fields.newStock, 'stock count') ??
-        readCount(record, fields.stock, 'stock count');
-    }
-    row.lowStockThreshold = readCount(record, fields.lowStockThreshold, 'low stock level');
+    if (row.tracksStock !== false) row.stock = readNewCount(record) ?? readCount(record);
+    row.lowStockThreshold = readThreshold(record);
     if ((row.lowStockThreshold ?? 0) < 0) {
       throw new RowRefusal(reasons.negative('low stock level', String(row.lowStockThreshold)));
     }
   }
 
+  // An item's variants are adjacent, so its description is converted once.
+  let describedRecord: string[] | undefined;
+  let description = '';
+
   function readDescription(row: CatalogRow, itemRecord: string[]): void {
-    const cell = getCell(itemRecord, fields.description);
-    const description = isHtml && cell !== '' ? convertHtmlToText(cell) : cell;
+    if (itemRecord !== describedRecord) {
+      const cell = getCell(itemRecord, fields.description);
+      description = isHtml && cell !== '' ? convertHtmlToText(cell) : cell;
+      describedRecord = itemRecord;
+    }
     if (description.length > MAX_DESCRIPTION_LENGTH) row.isDescriptionTruncated = true;
     row.description = row.isDescriptionTruncated
       ? truncateDescription(description)
@@ -122,11 +131,13 @@ export function createRowParser(
     if (name === '') throw new RowRefusal(reasons.missingName);
     if (name.includes('\ufffd')) throw new RowRefusal(reasons.lostCharacters(name));
     if (isArchived(record, itemRecord)) throw new RowRefusal(reasons.archived);
+    const priceMinor = readStorePrice(record) ?? readPrice(record);
+    if (priceMinor === undefined) throw new RowRefusal(reasons.noFixedPrice);
     const category = joinLines(getCell(itemRecord, fields.category));
     const row: CatalogRow = {
       rowNumber,
       name: checkLength(name, 'name', MAX_PRODUCT_NAME_LENGTH),
-      priceMinor: readPrice(record),
+      priceMinor,
       sku: parseCode(getRawCell(record, fields.sku), 'SKU'),
       barcode: parseCode(getRawCell(record, fields.barcode), 'barcode'),
       category: checkLength(category, 'category', MAX_CATEGORY_LENGTH) || undefined,

@@ -98,6 +98,17 @@ describe.each([
   });
 });
 
+it('finds the item of a variant that sorting moved away from it', () => {
+  const { rows } = parse([
+    'Handle,Name,Variation,Price',
+    'cap,,Red,9',
+    'mug,Mug,,4',
+    'cap,Cap,Blue,9',
+  ]);
+
+  expect(rows.map(({ name }) => name)).toEqual(['Cap (Red)', 'Mug', 'Cap (Blue)']);
+});
+
 it('reads a Loyverse export by its first store', () => {
   const { rows } = parse([
     'Handle,SKU,Name,Option 1 value,Cost,Track stock,Price [Pier],In stock [Pier],Low stock [Pier],Price [Park],In stock [Park],"Tax - ""VAT"" (20%)"',

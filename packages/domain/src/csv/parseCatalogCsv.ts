@@ -54,7 +54,7 @@ export function parseCatalogTable(
 
   /** A row without a price is no product if it only has an image, or only heads its variants. */
   function isSupportingRow(index: number, record: string[], itemRecord: string[]): boolean {
-    if (getCell(record, fields.price) !== '') return false;
+    if (record[fields.price!]?.trim()) return false;
     return record === itemRecord
       ? getCell(record, fields.option1) === '' && items.isContinuation(records[index + 1] ?? [])
       : valueIndexes.every((columnIndex) => getCell(record, columnIndex) === '');

@@ -4,14 +4,11 @@ import { formatAmount, formatPlainAmount } from '../money/formatAmount';
 import { parsePrice, type AmountErrorReason } from '../money/parseAmount';
 import { parseDecimal } from '../money/parseDecimal';
 import { parseRate } from '../tax/parseRate';
-import { disambiguateNumber, type DecimalSeparator } from './numberFormat';
+import { disambiguateNumber, type GetSeparator } from './numberFormat';
 import { reasons, RowRefusal } from './reasons';
 import { EMPTY_MARKER } from './spreadsheetText';
 
-/** Returns the decimal separator of the cell's column. Called only for an ambiguous cell. */
-export type GetSeparator = () => DecimalSeparator | undefined;
-
-const VARIABLE_PRICE = /^(variable|open)?$/i;
+const VARIABLE_PRICE = /^(variable|open)$/i;
 const EXAMPLE_PRICE_MINOR = 1250;
 const PLAIN_COUNT = /^-?\d{1,7}$/;
 /** "-3", "−3", "3-" or "(3)". */
@@ -38,17 +35,25 @@ function describePriceError(
   }
 }
 
-/** Returns a function that reads a price cell in minor units, or throws `RowRefusal`. */
+/** Returns a function that reads a cell of one price column in minor units, or throws `RowRefusal`. */
 export function createPriceParser(
   currency: string,
   locale: string,
-): (text: string, getSeparator: GetSeparator) => number {
-  const { exponent } = getCurrency(currency);
-  // Nearly every cell is like "12" or "12.50", and `parsePrice` is ten times slower on those.
+  getSeparator: GetSeparator,
+): (text: string) => number {
+  const { exponent, symbol } = getCurrency(currency);
+  // Nearly every cell is like "12", "12.50" or "12,50 €", and `parsePrice` is far slower on those.
   const plainPrice = exponent < 2 ? /^\d{1,8}$/ : /^\d{1,5}([.,]\d\d?)?$/;
 
-  return (text, getSeparator) => {
-    if (plainPrice.test(text)) return Math.round(Number(text.replace(',', '.')) * 10 ** exponent);
+  function removeSymbol(text: string): string {
+    if (text.startsWith(symbol)) return text.slice(symbol.length).trim();
+    return text.endsWith(symbol) ? text.slice(0, -symbol.length).trim() : text;
+  }
+
+  return (text) => {
+    const digits = removeSymbol(text);
+    if (plainPrice.test(digits))
+      return Math.round(Number(digits.replace(',', '.')) * 10 ** exponent);
     if (VARIABLE_PRICE.test(text) || EMPTY_MARKER.test(text)) {
       throw new RowRefusal(reasons.noFixedPrice);
     }
@@ -60,16 +65,7 @@ export function createPriceParser(
   };
 }
 
-/** Reads a whole number of either sign, or throws `RowRefusal`. `label` names it for the seller. */
-export function parseCount(
-  text: string,
-  label: string,
-  getSeparator: GetSeparator,
-): number | undefined {
-  // `|| 0` turns "-0" into 0.
-  if (PLAIN_COUNT.test(text)) return Number(text) || 0;
-  if (text === '' || EMPTY_MARKER.test(text)) return undefined;
-
+function parseFormattedCount(text: string, label: string, getSeparator: GetSeparator): number {
   const negatedText = NEGATIVE_COUNT.exec(text)?.slice(1).find(Boolean);
   const numberText = disambiguateNumber(negatedText ?? text.replace(/^\+/, ''), getSeparator);
   if (numberText === undefined) throw new RowRefusal(reasons.ambiguousNumber(label, text));
@@ -85,6 +81,28 @@ export function parseCount(
       ? reasons.fractionalCount(label, text)
       : reasons.notANumber(label, text, '12'),
   );
+}
+
+/**
+ * Returns a function that reads a cell of one column as a whole number of either sign, or throws
+ * `RowRefusal`. `label` names the column for the seller.
+ */
+export function createCountParser(
+  label: string,
+  getSeparator: GetSeparator,
+): (text: string) => number | undefined {
+  // Some apps write every count like "12.000", and the same few counts recur.
+  const countsByText = new Map<string, number>();
+  return (text) => {
+    // `|| 0` turns "-0" into 0.
+    if (PLAIN_COUNT.test(text)) return Number(text) || 0;
+    let count = countsByText.get(text);
+    if (count === undefined && !EMPTY_MARKER.test(text)) {
+      count = parseFormattedCount(text, label, getSeparator);
+      countsByText.set(text, count);
+    }
+    return count;
+  };
 }
 
 /** Reads a percentage, with or without its sign, or throws `RowRefusal`. */

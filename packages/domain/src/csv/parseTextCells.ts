@@ -11,10 +11,12 @@ const FORMATTED_GTIN = /^(\d{8,14})[.,]0+$|^(\d{1,3}(?:[.,]\d{3}){3,4})$/;
 /** Most codes have none of the characters that the patterns above need. */
 const PLAIN_CODE = /^[^'=.,+/–—]*\d$/;
 
-const ANSWERS = new Map([
-  ...YES_WORDS.map((word) => [word, true] as const),
-  ...NO_WORDS.map((word) => [word, false] as const),
-]);
+/** Also has each word in upper case, which saves converting the usual "Y" and "N". */
+const ANSWERS = new Map(
+  [...YES_WORDS, ...NO_WORDS].flatMap((word) =>
+    [word, word.toUpperCase()].map((spelling) => [spelling, YES_WORDS.includes(word)] as const),
+  ),
+);
 
 /** Returns the trimmed text of a cell, or '' for an unmapped column or a short record. */
 export function getRawCell(record: readonly string[], columnIndex: number | undefined): string {
@@ -55,7 +57,7 @@ export function parseCode(cell: string, label: 'SKU' | 'barcode'): string | unde
 /** Reads yes or no from a cell under `header`, or throws `RowRefusal`. */
 export function parseAnswer(text: string, header: string): boolean | undefined {
   if (text === '') return undefined;
-  const answer = ANSWERS.get(text.toLowerCase());
+  const answer = ANSWERS.get(text) ?? ANSWERS.get(text.toLowerCase());
   if (answer !== undefined || EMPTY_MARKER.test(text)) return answer;
   throw new RowRefusal(reasons.notYesOrNo(header, text));
 }

@@ -17,7 +17,7 @@ export function escapeText(text: string): string {
 }
 
 export function unescapeText(cell: string): string {
-  return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
+  return cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell;
 }
 
 /** Prefixes an apostrophe to a SKU or barcode that a spreadsheet or the import would change. */

@@ -1,23 +1,21 @@
 import { parseISO } from 'date-fns/parseISO';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Card, Chip, Row, showErrorToast, showToast } from '../../../components/ui';
+import { Banner, Button, Card, PickerField, showErrorToast } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline, useSession } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
-import {
-  EXPORT_PERIODS,
-  getPeriodRange,
-  type ExportPeriod,
-} from '../../../stores/csv/exportPeriods';
+import { EXPORT_PERIODS, getPeriodRange } from '../../../stores/csv/exportPeriods';
 import { shareSales } from '../../../stores/csv/shareExports';
 import { OfflineBanner } from '../../shared/OfflineBanner';
 import { CardHeading } from '../CardHeading';
 import { DateFields } from './DateFields';
+
+const PERIOD_CHOICES = [...EXPORT_PERIODS, 'custom'] as const;
+type PeriodChoice = (typeof PERIOD_CHOICES)[number];
 
 function formatDate(localDate: string, locale: string): string {
   const options = { day: 'numeric', month: 'short', year: 'numeric' } as const;
@@ -28,21 +26,20 @@ export function SalesExportCard(): ReactNode {
   const session = useSession();
   const { device } = session.services;
   const isOnline = useIsOnline();
-  const [period, setPeriod] = useState<ExportPeriod | 'custom'>('thisMonth');
+  const [period, setPeriod] = useState<PeriodChoice>('thisMonth');
   const [range, setRange] = useState(() => getPeriodRange('thisMonth', device.getTime()));
   const { fromLocalDate, toLocalDate } = range;
   const isReversed = fromLocalDate > toLocalDate;
+  /** The range that the last export found no sales in. */
+  const [emptyRange, setEmptyRange] = useState<typeof range>();
 
   const share = useAction(async () => {
-    if (await shareSales(session, range)) return;
-    showToast({
-      tone: 'info',
-      title: t('csv.export.noSales'),
-      detail: t('csv.export.noSalesHint'),
-    });
+    setEmptyRange(undefined);
+    if (!(await shareSales(session, range))) setEmptyRange(range);
   }, showErrorToast);
+  useAnnouncement(emptyRange && t('csv.export.noSales'));
 
-  function selectPeriod(selected: typeof period): void {
+  function selectPeriod(selected: PeriodChoice): void {
     setPeriod(selected);
     if (selected !== 'custom') setRange(getPeriodRange(selected, device.getTime()));
   }
@@ -58,16 +55,16 @@ export function SalesExportCard(): ReactNode {
         title={t('csv.export.sales')}
         hint={t('csv.export.salesHint')}
       />
-      <Row gap="sm" style={styles.chips}>
-        {[...EXPORT_PERIODS, 'custom' as const].map((name) => (
-          <Chip
-            key={name}
-            label={t(`csv.export.periods.${name}`)}
-            isSelected={name === period}
-            onPress={() => selectPeriod(name)}
-          />
-        ))}
-      </Row>
+      <PickerField
+        label={t('csv.export.period')}
+        value={period}
+        options={PERIOD_CHOICES.map((value) => ({
+          value,
+          label: t(`csv.export.periods.${value}`),
+        }))}
+        onChange={(value) => selectPeriod(value as PeriodChoice)}
+        hint={period === 'custom' ? undefined : [...dates].join(' – ')}
+      />
       {period === 'custom' && (
         <>
           <DateFields
@@ -82,10 +79,13 @@ export function SalesExportCard(): ReactNode {
           />
         </>
       )}
-      {isReversed ? (
-        <Banner tone="error" title={t('csv.export.reversedRange')} />
-      ) : (
-        <Banner tone="neutral" icon={CalendarRange} title={[...dates].join(' – ')} />
+      {isReversed && <Banner tone="error" title={t('csv.export.reversedRange')} />}
+      {emptyRange === range && (
+        <Banner
+          tone="primary"
+          title={t('csv.export.noSales')}
+          message={t('csv.export.noSalesHint')}
+        />
       )}
       <OfflineBanner message={t('csv.export.offline')} />
       <Button
@@ -98,5 +98,3 @@ export function SalesExportCard(): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexWrap: 'wrap' } });

@@ -11,7 +11,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, ListRow, RowGroup, Section, Text } from '../../../components/ui';
+import { Banner, Button, Card, ListRow, RowGroup, Section } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { useSession, useSessionStore } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
@@ -106,9 +106,7 @@ export function ColumnsStep({ file, choices, onContinue }: ColumnsStepProps): Re
         </Section>
       )}
       {unusedNames.length > 0 && (
-        <Text variant="caption" color="textSecondary" numberOfLines={4}>
-          {t('csv.columns.unused', { names: unusedNames.join(', ') })}
-        </Text>
+        <Banner tone="neutral" title={t('csv.columns.unused')} message={unusedNames.join(', ')} />
       )}
       {isExpanded ? (
         <Section title={t('csv.columns.more')}>

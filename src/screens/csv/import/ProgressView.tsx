@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   Banner,
@@ -52,6 +53,7 @@ export function ProgressView({ progress }: { progress: ImportProgress }): ReactN
             label={t('csv.progress.stop')}
             variant="dangerGhost"
             size="small"
+            isBusy={progress.isStopRequested && !isPaused}
             onPress={confirmStop}
           />
         </>
@@ -62,7 +64,7 @@ export function ProgressView({ progress }: { progress: ImportProgress }): ReactN
         <Text variant="captionStrong" color="textSecondary" numberOfLines={1}>
           {progress.fileName}
         </Text>
-        <Row gap="sm" justify="space-between" align="baseline" style={{ flexWrap: 'wrap' }}>
+        <Row gap="sm" justify="space-between" align="baseline" style={styles.figures}>
           <Text variant="hero" isTabular maxFontSizeMultiplier={1.3}>
             {Math.floor(fraction * 100)}%
           </Text>
@@ -80,3 +82,5 @@ export function ProgressView({ progress }: { progress: ImportProgress }): ReactN
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ figures: { flexWrap: 'wrap' } });

@@ -43,10 +43,7 @@ export function ResultView({ progress }: { progress: ImportProgress }): ReactNod
         </Text>
         <Text variant="rowBody" color="textSecondary" align="center">
           {isFinished
-            ? t('csv.result.finishedHint', {
-                count: progress.createdCount + progress.updatedCount,
-                fileName: progress.fileName,
-              })
+            ? t('csv.result.finishedHint', { count: progress.createdCount + progress.updatedCount })
             : t('csv.result.stoppedHint', { count: progress.stepCount - getDoneCount(progress) })}
         </Text>
       </Column>
