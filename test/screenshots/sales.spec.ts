@@ -236,8 +236,11 @@ test('refund', async ({ page, signIn, capture, terminal }) => {
   await capture('refund-interrupted');
   await page.unroute('**/refundSale');
   await terminal.setBehavior(seller.terminalId, { reversal: 'approve' });
-  await expect(page.getByLabel('Online').last()).toBeVisible();
-  await press(page, 'Try again');
+  // A failed call makes the app reconnect, and it refuses to send while that lasts.
+  await expect(async () => {
+    await press(page, 'Try again');
+    await expect(page.getByText('Connection lost')).toBeHidden({ timeout: 1_000 });
+  }).toPass();
   await waitForText(page, 'Returned to stock');
   await capture('refund-done');
   await press(page, 'Done');

@@ -2,6 +2,7 @@ import type { Refund, Transaction } from '@snaptill/domain';
 import { useEffect, useState } from 'react';
 
 import { useSession, useSessionStore } from '../../hooks/useSession';
+import { selectLatestRefunds, selectLatestSale } from '../../stores/sales/selectLatestCopies';
 
 interface ServerState {
   sale?: Transaction;
@@ -21,14 +22,13 @@ export interface SaleDetails {
   retryLoad(): void;
 }
 
-const NO_REFUNDS: readonly Refund[] = [];
-
 /** Follows one sale and its refunds, starting from the copy that this device already has. */
 export function useSale(transactionId: string): SaleDetails {
   const { salesQueries } = useSession();
   const [server, setServer] = useState<ServerState>({});
   const [retryCount, setRetryCount] = useState(0);
   const deviceSale = useSessionStore('deviceSales', (state) => state.salesById.get(transactionId));
+  const settledRefunds = useSessionStore('deviceSales', (state) => state.settledRefunds);
   const listedSale = useSessionStore('salesHistory', (state) =>
     state.sales.find(({ id }) => id === transactionId),
   );
@@ -51,10 +51,12 @@ export function useSale(transactionId: string): SaleDetails {
 
   const serverSale = server.sale ?? listedSale;
   return {
-    // A listener can lag behind the response that reported the payment.
-    sale: serverSale?.status === 'paid' ? serverSale : (deviceSale ?? serverSale),
+    sale: serverSale ? selectLatestSale(serverSale, deviceSale) : deviceSale,
     isMissing: server.isMissing ?? false,
-    refunds: server.refunds ?? NO_REFUNDS,
+    refunds: selectLatestRefunds(
+      server.refunds ?? [],
+      settledRefunds.filter((refund) => refund.transactionId === transactionId),
+    ),
     error: server.error,
     retryLoad() {
       setServer((state) => ({ ...state, error: undefined }));

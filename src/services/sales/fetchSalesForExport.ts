@@ -16,7 +16,7 @@ import type { z } from 'zod';
 import { AppError } from '../AppError';
 import { queryOwned } from './queryOwned';
 
-export const EXPORT_PAGE_SIZE = 300;
+const DEFAULT_PAGE_SIZE = 300;
 
 /** Both dates are included. */
 export interface LocalDateRange {
@@ -29,14 +29,18 @@ export interface ExportedSales {
   refunds: Refund[];
 }
 
-async function fetchAllPages<Value>(source: Query, schema: z.ZodType<Value>): Promise<Value[]> {
+async function fetchAllPages<Value>(
+  source: Query,
+  schema: z.ZodType<Value>,
+  pageSize: number,
+): Promise<Value[]> {
   const values: Value[] = [];
   let page: QueryDocumentSnapshot[] = [];
   do {
     const cursor = page.length > 0 ? [startAfter(page[page.length - 1])] : [];
-    page = (await getDocsFromServer(query(source, ...cursor, limit(EXPORT_PAGE_SIZE)))).docs;
+    page = (await getDocsFromServer(query(source, ...cursor, limit(pageSize)))).docs;
     values.push(...page.map((document) => schema.parse(document.data())));
-  } while (page.length === EXPORT_PAGE_SIZE);
+  } while (page.length === pageSize);
   return values;
 }
 
@@ -45,6 +49,7 @@ export async function fetchSalesForExport(
   firestore: Firestore,
   uid: string,
   { fromLocalDate, toLocalDate }: LocalDateRange,
+  pageSize = DEFAULT_PAGE_SIZE,
 ): Promise<ExportedSales> {
   // Of the transactions, only paid ones have a `localDate`.
   const period = [
@@ -54,8 +59,12 @@ export async function fetchSalesForExport(
   ];
   try {
     const [transactions, refunds] = await Promise.all([
-      fetchAllPages(queryOwned(firestore, uid, 'transactions', ...period), transactionSchema),
-      fetchAllPages(queryOwned(firestore, uid, 'refunds', ...period), refundSchema),
+      fetchAllPages(
+        queryOwned(firestore, uid, 'transactions', ...period),
+        transactionSchema,
+        pageSize,
+      ),
+      fetchAllPages(queryOwned(firestore, uid, 'refunds', ...period), refundSchema, pageSize),
     ]);
     return {
       transactions: transactions.sort(

@@ -1,12 +1,13 @@
-import type { EndpointRequest, Refund } from '@snaptill/domain';
+import type { EndpointRequest, Refund, Transaction } from '@snaptill/domain';
 
 import { getErrorCode } from '../../services/AppError';
 
 /** A refund that the seller has confirmed, and what is known about it. */
 export interface RefundFlow {
+  /** As it was when the seller confirmed. */
+  sale: Transaction;
   request: EndpointRequest<'refundSale'>;
   totalMinor: number;
-  currency: string;
   isSending: boolean;
   /** The server's document, once there is one. */
   refund?: Refund;

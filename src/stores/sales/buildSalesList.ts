@@ -1,5 +1,7 @@
 import { getLocalDate, type Transaction } from '@snaptill/domain';
 
+import { selectLatestSale } from './selectLatestCopies';
+
 export interface DayItem {
   type: 'day';
   key: string;
@@ -40,7 +42,11 @@ function mergeSales(sources: SalesListSources): Transaction[] {
     ({ id, createdAt }) =>
       !serverIds.has(id) && (unsyncedIds.has(id) || createdAt > oldestLoadedAt),
   );
-  return [...serverSales, ...missingSales].sort(
+  const deviceSalesById = new Map(deviceSales.map((sale) => [sale.id, sale]));
+  const latestSales = serverSales.map((sale) =>
+    selectLatestSale(sale, deviceSalesById.get(sale.id)),
+  );
+  return [...latestSales, ...missingSales].sort(
     (first, second) => getSaleTime(second) - getSaleTime(first),
   );
 }

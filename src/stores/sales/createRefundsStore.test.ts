@@ -22,7 +22,7 @@ function sendSnapshot(status) {
 beforeEach(() => {
   context = createSalesContext();
   context.api.call.mockResolvedValue({ status: 'completed' });
-  store = createRefundsStore(context);
+  store = createRefundsStore(context, jest.fn());
   unwatch = store.getState().watchRefund(sale.id);
 });
 

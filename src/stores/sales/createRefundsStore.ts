@@ -1,6 +1,7 @@
 import {
   computeRefund,
   formatAmount,
+  type Refund,
   type RefundSelection,
   type Transaction,
 } from '@snaptill/domain';
@@ -28,7 +29,10 @@ export interface RefundsState {
   watchRefund(transactionId: string): () => void;
 }
 
-export function createRefundsStore(context: SalesContext): StoreApi<RefundsState> {
+export function createRefundsStore(
+  context: SalesContext,
+  onSettled: (sale: Transaction, refund: Refund) => void,
+): StoreApi<RefundsState> {
   const { api, cashSales, connection, device, queries } = context;
   const unsubscribersBySaleId = new Map<string, Unsubscribe>();
   const watchedSaleIds = new Set<string>();
@@ -62,7 +66,7 @@ export function createRefundsStore(context: SalesContext): StoreApi<RefundsState
   }
 
   function notifyOutcome(flow: RefundFlow): void {
-    const amount = formatAmount(flow.totalMinor, flow.currency, device.locale);
+    const amount = formatAmount(flow.totalMinor, flow.sale.currency, device.locale);
     context.notify(buildRefundNotice(getRefundPhase(flow) === 'completed', amount));
   }
 
@@ -77,6 +81,7 @@ export function createRefundsStore(context: SalesContext): StoreApi<RefundsState
 
     unsubscribersBySaleId.get(transactionId)?.();
     unsubscribersBySaleId.delete(transactionId);
+    if (flow.refund) onSettled(flow.sale, flow.refund);
     if (watchedSaleIds.has(transactionId)) return;
     notifyOutcome(flow);
     dismissRefund(transactionId);
@@ -119,7 +124,7 @@ export function createRefundsStore(context: SalesContext): StoreApi<RefundsState
       restock,
       utcOffsetMinutes: getUtcOffsetMinutes(device.getTime()),
     };
-    setFlow(sale.id, { request, totalMinor, currency: sale.currency, isSending: true });
+    setFlow(sale.id, { sale, request, totalMinor, isSending: true });
     unsubscribersBySaleId.set(sale.id, subscribeToRefund(request));
     await sendRequest(request);
   }

@@ -21,12 +21,13 @@ export async function createSalesStores(session: SyncSession): Promise<SalesStor
   const { device, firebase } = session.services;
   const queries = createSalesQueries(firebase.firestore, session.uid);
   const context = { ...session, device, queries };
+  const deviceSales = createDeviceSalesStore(context);
   return {
     salesQueries: queries,
-    deviceSales: createDeviceSalesStore(context),
+    deviceSales,
     salesHistory: createSalesHistoryStore(context),
     salesSummary: createSalesSummaryStore(context),
     salesAttention: createSalesAttentionStore(context),
-    refunds: createRefundsStore(context),
+    refunds: createRefundsStore(context, deviceSales.getState().addSettledRefund),
   };
 }

@@ -189,6 +189,38 @@ describe('refund', () => {
     expect(await shop.readDocuments('refunds')).toHaveLength(1);
   });
 
+  it('shows on the receipt although the connection drops before any snapshot', async () => {
+    const shop = await createShop();
+    await sellForCash(shop, [BREAD]);
+    const app = await openFirstReceipt(shop);
+    await press('Refund');
+    const realFetch = fetch;
+    jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+      if (String(url).endsWith('/refundSale')) await app.setOnline(false);
+      return realFetch(url, options);
+    });
+
+    await confirmRefund('$5.00');
+    await press('Done');
+
+    expect(await screen.findByLabelText('Total refunded -$5.00')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Refund' })).toBeNull();
+  });
+
+  it('refuses a typed quantity above what was sold', async () => {
+    const shop = await createShop();
+    await sellForCash(shop, [COFFEE]);
+    await openFirstReceipt(shop);
+    await press('Refund');
+    await press('Choose items');
+    await press('Quantity of Coffee: 0');
+
+    await fill('Quantity', '3');
+    await press('Save');
+
+    expect(screen.getByText('Enter a quantity between 1 and 2.')).toBeVisible();
+  });
+
   it('is unavailable offline', async () => {
     const shop = await createShop();
     await sellForCash(shop, [BREAD]);

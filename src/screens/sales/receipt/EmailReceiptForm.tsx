@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailAddressSchema, type Transaction } from '@snaptill/domain';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -9,6 +9,7 @@ import { Banner, Button, Column, FormTextField, IconTile, Text } from '../../../
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../hooks/useSession';
 import { getErrorMessage, t } from '../../../i18n';
+import { durationMs } from '../../../theme';
 import { OfflineBanner } from '../../shared/OfflineBanner';
 import { useEmailReceipt } from './useEmailReceipt';
 
@@ -29,12 +30,18 @@ interface EmailReceiptFormProps {
 export function EmailReceiptForm({ sale, onDone }: EmailReceiptFormProps): ReactNode {
   const isOnline = useIsOnline();
   const { sendReceipt, isSending, error, sentTo } = useEmailReceipt(sale);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
   const submit = handleSubmit(({ email }) => sendReceipt(email));
   useAnnouncement(sentTo && t('sales.email.sentTitle'));
+  useEffect(() => {
+    if (!isOnline) return;
+    // With `autoFocus`, the keyboard would open while the sheet is still sliding in.
+    const timer = setTimeout(() => setFocus('email'), 2 * durationMs.sheet);
+    return () => clearTimeout(timer);
+  }, [isOnline, setFocus]);
 
   if (sentTo) {
     return (
@@ -68,7 +75,6 @@ export function EmailReceiptForm({ sale, onDone }: EmailReceiptFormProps): React
         // Autofill would offer the seller's own address.
         autoComplete="off"
         autoCorrect={false}
-        autoFocus={isOnline}
         returnKeyType="send"
         onSubmitEditing={submit}
       />

@@ -1,7 +1,8 @@
 import { getRefundableQtys, type Transaction } from '@snaptill/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { QuantityPrompt } from '../../../components/QuantityPrompt';
 import { Column, Row, RowGroup, Stepper, Text } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { t } from '../../../i18n';
@@ -17,11 +18,14 @@ interface RefundLinesProps {
 /** The lines that are not fully refunded: read-only for the whole sale, else with steppers. */
 export function RefundLines({ sale, draft }: RefundLinesProps): ReactNode {
   const money = useMoney(sale.currency);
+  const [promptedLineIndex, setPromptedLineIndex] = useState<number>();
   const refundableQtys = getRefundableQtys(sale);
 
   const rows = sale.lines.map(({ nameSnapshot: name, unitPriceMinor, qty }, lineIndex) => {
     const refundableQty = refundableQtys[lineIndex] ?? 0;
     if (refundableQty === 0) return null;
+    const chosenQty = draft.qtys[lineIndex] ?? 0;
+    const setQty = (nextQty: number): void => draft.setQty(lineIndex, nextQty);
     const quantity = `${refundableQty} × ${money.format(unitPriceMinor)}`;
     const detail =
       refundableQty === qty
@@ -48,10 +52,21 @@ export function RefundLines({ sale, draft }: RefundLinesProps): ReactNode {
         </Column>
         <Stepper
           name={name}
-          value={draft.qtys[lineIndex] ?? 0}
+          value={chosenQty}
           maximum={refundableQty}
-          onChange={(chosenQty) => draft.setQty(lineIndex, chosenQty)}
+          onChange={setQty}
+          onPressValue={() => setPromptedLineIndex(lineIndex)}
         />
+        {promptedLineIndex === lineIndex && (
+          <QuantityPrompt
+            name={name}
+            qty={chosenQty}
+            maximum={refundableQty}
+            locale={money.locale}
+            onSave={setQty}
+            onClose={() => setPromptedLineIndex(undefined)}
+          />
+        )}
       </Row>
     );
   });

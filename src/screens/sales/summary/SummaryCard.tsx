@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Column, Divider, Icon, Row, Text, Touchable } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { t } from '../../../i18n';
 import type { PeriodReport } from '../../../stores/sales/periods';
-import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
+import { COMPACT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { TakingsChart } from './TakingsChart';
 import { TakingsHeading } from './TakingsHeading';
 
@@ -38,6 +38,8 @@ export function SummaryCard({
   onOpenReport,
 }: SummaryCardProps): ReactNode {
   const money = useMoney(report.currency);
+  // On a small phone the chart would push every sale off the screen. The report has it too.
+  const hasChart = useWindowDimensions().width >= COMPACT_WIDTH;
   return (
     <Card>
       <TakingsHeading report={report} isCurrencyNamed={isCurrencyNamed} />
@@ -53,7 +55,7 @@ export function SummaryCard({
             </Text>
             <Icon icon={ChevronRight} size={16} color="primary" />
           </Touchable>
-          <TakingsChart days={report.chartDays} money={money} height={CHART_HEIGHT} />
+          {hasChart && <TakingsChart days={report.chartDays} money={money} height={CHART_HEIGHT} />}
         </>
       )}
       <Divider />

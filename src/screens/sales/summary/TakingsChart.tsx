@@ -10,6 +10,7 @@ import { formatLocalDate } from '../formatSaleDates';
 
 const MAX_LABELLED_DAY_COUNT = 7;
 const MIN_BAR_HEIGHT = 3;
+const EMPTY_CHART_HEIGHT = 16;
 
 interface TakingsChartProps {
   days: readonly ChartDay[];
@@ -44,7 +45,13 @@ export function TakingsChart({ days, money, height, hasScale }: TakingsChartProp
           </Text>
         </View>
       )}
-      <Row align="flex-end" style={{ height, gap: isDense ? 3 : spacing.sm }}>
+      <Row
+        align="flex-end"
+        style={{
+          height: maximumMinor > 0 ? height : EMPTY_CHART_HEIGHT,
+          gap: isDense ? 3 : spacing.sm,
+        }}
+      >
         {days.map(({ localDate, takingsMinor, isInPeriod }) => (
           <View
             key={localDate}
