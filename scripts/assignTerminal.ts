@@ -1,4 +1,4 @@
-// Assigns a payment terminal to a seller, or revokes it. Usage is in docs/payments.md.
+// Assigns a payment terminal to a seller, or revokes it. Usage is in docs/deployment.md.
 import { parseArgs } from 'node:util';
 
 import { idSchema } from '@snaptill/domain';

@@ -1,13 +1,13 @@
 // Records 10,000 sales over 30 days, then compares the summary's reads and sums with the receipts.
-import { getLocalDate, summarizeSales, type Product, type SalesSummary } from '@snaptill/domain';
+import {
+  getLocalDate,
+  summarizeSales,
+  type SalesSummary,
+  type TransactionLine,
+} from '@snaptill/domain';
 
 import { startFakeTerminal } from '../fakes/terminal';
-import {
-  buildLine,
-  buildOrder,
-  createShop,
-  type Shop,
-} from '../functions/sales/support/createShop';
+import { buildOrder, createShop, VAT, type Shop } from '../functions/sales/support/createShop';
 import { getAdminFirestore } from '../support/emulator';
 import { sum } from './auditShop';
 
@@ -16,16 +16,22 @@ const PRODUCT_COUNT = 1_000;
 const DAY_COUNT = 30;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** The summary is built from the lines alone, so their products need no documents. */
+function buildSampleLine(productIndex: number): TransactionLine {
+  return {
+    productId: `product-${productIndex}`,
+    nameSnapshot: `Product ${productIndex}`,
+    unitPriceMinor: 99 + productIndex,
+    qty: 1,
+    taxSnapshot: [VAT],
+  };
+}
+
 /** Returns the totals of the receipts. */
 async function recordSales(shop: Shop, saleCount: number): Promise<number[]> {
-  const products = await Promise.all(
-    Array.from({ length: PRODUCT_COUNT }, (_, index) =>
-      shop.addProduct({ priceMinor: 99 + index }),
-    ),
-  );
   const totals: number[] = [];
   for (let index = 0; index < saleCount; index += 1) {
-    const order = buildOrder([buildLine(products[(index * 7) % PRODUCT_COUNT] as Product)]);
+    const order = buildOrder([buildSampleLine(index % PRODUCT_COUNT)]);
     const paidAt = shop.getTime() - Math.floor((index * DAY_COUNT) / saleCount) * DAY_MS;
     const sale = await shop.call('recordCashSale', { ...order, tenderedMinor: 2000, paidAt });
     totals.push(sale.totalMinor);

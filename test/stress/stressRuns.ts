@@ -23,7 +23,8 @@ async function recoverShop(shop: Shop): Promise<void> {
     if (status === 'pending') await shop.control.pressButton(shop.terminalId, 'approve', id);
   }
   shop.advanceClock(RECOVERY_DELAY_MS);
-  await shop.reconcile();
+  // The default timeout applies, so that a slow machine leaves no new reversal unresolved.
+  await shop.reconcile({ paymentTimeoutMs: undefined });
 }
 
 async function runShop(terminalUrl: string, scenarios: readonly Scenario[]): Promise<Audit> {

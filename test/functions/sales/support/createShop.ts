@@ -37,7 +37,7 @@ export interface Shop {
     request: EndpointRequest<Name>,
     overrides?: Partial<SaleDependencies>,
   ): Promise<EndpointResponse<Name>>;
-  reconcile(): Promise<void>;
+  reconcile(overrides?: Partial<SaleDependencies>): Promise<void>;
   /** The shop's clock stands still, so that a request expires only through `advanceClock`. */
   getTime(): number;
   advanceClock(durationMs: number): void;
@@ -93,7 +93,7 @@ export async function createShop(
     control: createFakeTerminalClient(terminalUrl),
     call: (name, request, overrides) =>
       saleHandlers[name](createSaleContext({ ...dependencies, ...overrides }), uid, request),
-    reconcile: () => reconcileSales(dependencies, uid),
+    reconcile: (overrides) => reconcileSales({ ...dependencies, ...overrides }, uid),
     getTime,
     advanceClock: (durationMs) => (time += durationMs),
     async addProduct(fields) {
