@@ -4,6 +4,7 @@ export const inventory = {
   snapAnother: 'Snap another',
   addManually: 'Add manually',
   search: 'Search name, SKU or barcode',
+  noSku: 'No SKU',
   pending: 'Waiting to sync',
   filters: { all: 'Products', low: 'Low', out: 'Out', count: '{{productCount, number}}' },
   stock: {

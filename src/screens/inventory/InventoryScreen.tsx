@@ -8,7 +8,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, HeaderPill, Icon, Row } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { useSessionStore } from '../../hooks/useSession';
+import { useIsOnline, useSessionStore } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { COMPACT_WIDTH } from '../../theme';
 import { Screen } from '../shared/Screen';
@@ -21,9 +21,13 @@ function SnapsChip(): ReactNode {
   const balance = useSnapsBalance();
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < COMPACT_WIDTH;
+  // Offline, the connection pill is wider, and the title would be cut short.
+  const isOnline = useIsOnline();
+  if (isCompact && !isOnline) return null;
+
   return (
     <HeaderPill
-      text={isCompact ? String(balance.count) : balance.text}
+      text={isCompact || !isOnline ? String(balance.count) : balance.text}
       label={balance.text}
       leading={<Icon icon={Sparkles} size={14} color="onBrand" />}
       onPress={() => navigation.navigate('BuySnaps')}

@@ -55,6 +55,14 @@ it.each(['offline', 'purchase_unverified', 'purchases_unconfigured', 'unknown'])
   },
 );
 
+it('tells the seller that an unconfirmed purchase is kept', async () => {
+  const { buyPack, notify } = await openStore({ errorCode: 'purchase_unverified' });
+
+  await buyPack();
+
+  expect(notify.mock.calls).toMatchObject([[{ title: 'Confirming your purchase' }]]);
+});
+
 it('drops a receipt that the store denies, and says so', async () => {
   const { buyPack, store, notify } = await openStore({ errorCode: 'purchase_invalid' });
 

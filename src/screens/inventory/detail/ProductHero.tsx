@@ -1,8 +1,7 @@
 import type { Product } from '@snaptill/domain';
-import { Image } from 'expo-image';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ProductImage } from '../../../components/ProductImage';
 import { Badge, Banner, Column, HeroAmount, Row, RowGroup, Text } from '../../../components/ui';
@@ -14,36 +13,20 @@ import { spacing } from '../../../theme';
 import { describeStock } from '../describeStock';
 
 /** Fractions of the window's height, which leave the price and the taxes in view. */
-const PHOTO_HEIGHT = 0.24;
+const PHOTO_HEIGHT = 0.27;
 const INITIALS_HEIGHT = 0.15;
-
-/** The whole photo, on a blurred copy that fills the rest of the width. */
-function HeroPhoto({ product }: { product: Product }): ReactNode {
-  const uri = usePhotoUri(product.photoPath, 'full');
-  const thumbnailUri = usePhotoUri(product.photoPath, 'thumbnail');
-  const height = useWindowDimensions().height * (uri ? PHOTO_HEIGHT : INITIALS_HEIGHT);
-  return (
-    <View aria-hidden style={styles.photo}>
-      <ProductImage name={product.name} uri={thumbnailUri} size={height} style={styles.initials} />
-      {uri && (
-        <>
-          <Image source={thumbnailUri} blurRadius={32} style={StyleSheet.absoluteFill} />
-          <Image source={uri} contentFit="contain" style={StyleSheet.absoluteFill} />
-        </>
-      )}
-    </View>
-  );
-}
 
 /** The photo, name, price and chips at the top of Product detail. */
 export function ProductHero({ product }: { product: Product }): ReactNode {
   const money = useMoney();
   const isPending = useSessionStore('catalog', (state) => state.pendingProductIds.has(product.id));
+  const photoUri = usePhotoUri(product.photoPath, 'full');
+  const imageHeight = useWindowDimensions().height * (photoUri ? PHOTO_HEIGHT : INITIALS_HEIGHT);
   const stock = describeStock(product);
 
   return (
     <RowGroup>
-      <HeroPhoto product={product} />
+      <ProductImage name={product.name} uri={photoUri} size={imageHeight} style={styles.image} />
       <Column gap="sm" style={styles.summary}>
         <Column>
           <Text variant="title" role="heading">
@@ -69,8 +52,7 @@ export function ProductHero({ product }: { product: Product }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  photo: { overflow: 'hidden' },
-  initials: { width: '100%', borderRadius: 0 },
+  image: { width: '100%', borderRadius: 0 },
   summary: { padding: spacing.lg, paddingTop: spacing.md },
   chips: { flexWrap: 'wrap' },
 });

@@ -66,7 +66,8 @@ export function useProductActions(
   function showSaveError(error: unknown): void {
     const field = ERROR_FIELDS[getErrorCode(error)];
     if (field) form.setError(field, { message: getErrorMessage(error) }, { shouldFocus: true });
-    else showErrorToast(error);
+    // The keyboard can cover the message below the focused field.
+    showErrorToast(error);
   }
 
   async function deleteAfterConfirming({ id, name }: Product): Promise<void> {

@@ -52,5 +52,5 @@ export function EmptyInventory(): ReactNode {
 
 const styles = StyleSheet.create({
   // EmptyState pads itself. Without the screen's padding too, the checklist fits on most phones.
-  content: { flexGrow: 1, marginTop: -spacing.xl },
+  content: { flexGrow: 1, marginTop: -spacing.lg },
 });

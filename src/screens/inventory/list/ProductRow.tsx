@@ -59,7 +59,7 @@ export const ProductRow = memo(function ProductRow({
           <Row gap="sm">
             {isPending && <Icon icon={CloudUpload} size={15} color="primary" />}
             <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
-              {product.sku ?? product.category}
+              {product.sku ?? product.category ?? t('inventory.noSku')}
             </Text>
             <Text
               variant="captionStrong"
