@@ -72,7 +72,7 @@ test('picker', async ({ page, signIn, capture, isSmall }) => {
   await capture('picker');
   await pressButton(page, 'Drinks');
   await capture('picker-category');
-  const searchField = page.getByLabel('Name, SKU or barcode');
+  const searchField = page.getByLabel('Name, SKU or barcode', { exact: true });
   await searchField.fill('beans');
   await capture('picker-no-results');
   await searchField.fill('4006381333931');
@@ -87,6 +87,7 @@ test('new account', async ({ page, signIn, capture }) => {
   await expect(page.getByRole('button', { name: 'Charge an amount' })).toBeVisible();
   await capture('no-products');
   await pressButton(page, 'Search products');
+  await expect(page.getByLabel('Name, SKU or barcode', { exact: true })).toBeFocused();
   await capture('picker-no-products');
   await pressButton(page, 'Close');
   await pressButton(page, 'Charge an amount');
@@ -143,6 +144,7 @@ test('card payment', async ({ page, signIn, capture, terminal, isSmall }) => {
   await answerTerminal('approve');
   await page.getByRole('heading', { name: 'Approved' }).waitFor();
   await capture('approved');
+  await getButton(page, 'New sale').waitFor();
 });
 
 test('lost connection', async ({ page, context, signIn, capture, terminal, isSmall }) => {
@@ -158,6 +160,8 @@ test('lost connection', async ({ page, context, signIn, capture, terminal, isSma
   await expect(page.getByText("You're offline")).toBeVisible();
   await capture('waiting-offline');
   await pressButtons(page, ['Cancel', 'Cancel payment']);
+  await capture('cancel-queued');
+  await page.getByText("The cancellation isn't confirmed yet").waitFor({ state: 'hidden' });
   await capture('review-offline');
   await terminal.pressButton(terminalId, 'approve');
   await context.setOffline(false);
@@ -174,6 +178,8 @@ test('unknown outcome', async ({ page, signIn, capture, terminal, isSmall }) => 
   await expirePayment(seller.uid);
   await expect(page.getByText('Terminal did not respond')).toBeVisible();
   await capture('no-response');
+  // An unanswered call holds each of the next two states on screen.
+  await page.route(/\/(collect|cancel)Payment$/, () => {});
   await pressButton(page, 'Retry');
   await capture('checking');
   await pressButtons(page, ['Cancel', 'Cancel payment']);

@@ -117,6 +117,8 @@ export const checkout = {
     unresolvedMessage: "Retry checks with the terminal first, so it won't be charged twice.",
     offlineLive: 'The terminal may still take the card. The result appears when you reconnect.',
     cancelled: 'Payment cancelled',
+    cancelQueued: "The cancellation isn't confirmed yet",
+    cancelQueuedDetail: "We'll tell you if the card turns out to have paid.",
     notSent: 'Nothing was sent to the terminal',
     confirmCancel: {
       title: 'Cancel this payment?',
@@ -128,10 +130,17 @@ export const checkout = {
     },
     paidAfterCancel: {
       title: 'A cancelled card payment went through',
-      message:
-        'The card was charged {{amount}} before your cancellation arrived. If the customer also paid another way, refund it from the receipt.',
       confirm: 'Open receipt to refund',
-      dismiss: 'Keep the payment',
+      notInCart: {
+        message:
+          'The card was charged {{amount}} before your cancellation arrived. If the customer also paid another way, refund it from the receipt.',
+        dismiss: 'Keep the payment',
+      },
+      stillInCart: {
+        message:
+          "The card was charged {{amount}} before your cancellation arrived. The same items are in the cart, so don't charge this customer again.",
+        dismiss: 'Keep it and clear the cart',
+      },
     },
   },
   cash: {

@@ -8,7 +8,7 @@ import { useSession, useSessionStore } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { Screen } from '../shared/Screen';
 import { ChangeCard } from './cash/ChangeCard';
-import { TenderChips } from './cash/TenderChips';
+import { TenderButtons } from './cash/TenderButtons';
 import { applyKey, type KeypadKey } from './keypad/applyKey';
 import { Keypad } from './keypad/Keypad';
 import { useReceiptRedirect } from './useReceiptRedirect';
@@ -44,7 +44,7 @@ export function CashScreen(): ReactNode {
     >
       <Column gap="md" style={styles.content}>
         <ChangeCard totalMinor={totalMinor} tenderedMinor={tender.amountMinor} />
-        <TenderChips
+        <TenderButtons
           totalMinor={totalMinor}
           tenderedMinor={tender.amountMinor}
           onExact={() => cashPayment.run(totalMinor)}

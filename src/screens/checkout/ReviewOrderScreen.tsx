@@ -13,8 +13,17 @@ import { PaymentProgress } from './review/PaymentProgress';
 import { useReviewedOrder } from './review/useReviewedOrder';
 import { useReceiptRedirect } from './useReceiptRedirect';
 
+function showCancelledToast(isQueued: boolean): void {
+  if (!isQueued) return showToast({ tone: 'success', title: t('checkout.payment.cancelled') });
+  showToast({
+    tone: 'warning',
+    title: t('checkout.payment.cancelQueued'),
+    detail: t('checkout.payment.cancelQueuedDetail'),
+  });
+}
+
 export function ReviewOrderScreen({ navigation }: ScreenProps<'ReviewOrder'>): ReactNode {
-  const { payment } = useSession();
+  const { cart, payment, cancellations } = useSession();
   const order = useReviewedOrder();
   const phase = useSessionStore('payment', (state) => state.phase);
   const isPaidInCash = useSessionStore(
@@ -31,9 +40,10 @@ export function ReviewOrderScreen({ navigation }: ScreenProps<'ReviewOrder'>): R
   }, [payment]);
 
   const cancelPayment = async (): Promise<void> => {
+    const { transactionId } = cart.getState();
     await payment.getState().cancel();
-    if (payment.getState().phase === 'idle')
-      showToast({ tone: 'success', title: t('checkout.payment.cancelled') });
+    if (payment.getState().phase !== 'idle') return;
+    showCancelledToast(cancellations.getState().transactionIds.includes(transactionId));
   };
 
   if (order.lines.length === 0) {

@@ -1,11 +1,9 @@
-import { computeOrderTotals, formatAmount } from '@snaptill/domain';
 import { useEffect, useRef } from 'react';
 
-import { useConfirm } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSession, useSessionStore } from '../../hooks/useSession';
-import { t } from '../../i18n';
 import { isLivePhase } from '../../stores/checkout/PaymentState';
+import { usePaidAfterCancelDialog } from './usePaidAfterCancelDialog';
 
 /** Opens Review order whenever a payment is live without it, as after a restart. */
 function useLivePaymentRedirect(): void {
@@ -23,37 +21,6 @@ function useLivePaymentRedirect(): void {
     if (routes.length === 1) navigation.navigate('Tabs', { screen: 'Checkout' });
     navigation.navigate('ReviewOrder', undefined, { pop: true });
   }, [isLive, navigation]);
-}
-
-/** Tells the seller of a card that paid although they had cancelled, and offers the refund. */
-function usePaidAfterCancelDialog(): void {
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const { cancellations, services } = useSession();
-  const order = useSessionStore('cancellations', (state) => state.paidOrders[0]);
-  // The dialog waits until the current customer has paid.
-  const isPaying = useSessionStore('payment', ({ phase }) => isLivePhase(phase));
-  const askedIdRef = useRef<string>(undefined);
-
-  useEffect(() => {
-    if (!order || isPaying || askedIdRef.current === order.transactionId) return;
-    const { transactionId, lines, currency } = order;
-    const amount = formatAmount(
-      computeOrderTotals(lines).totalMinor,
-      currency,
-      services.device.locale,
-    );
-    askedIdRef.current = transactionId;
-    void confirm({
-      title: t('checkout.payment.paidAfterCancel.title'),
-      message: t('checkout.payment.paidAfterCancel.message', { amount }),
-      confirmLabel: t('checkout.payment.paidAfterCancel.confirm'),
-      cancelLabel: t('checkout.payment.paidAfterCancel.dismiss'),
-    }).then((isConfirmed) => {
-      cancellations.getState().dismissPaidOrder(transactionId);
-      if (isConfirmed) navigation.push('Receipt', { transactionId });
-    });
-  }, [order, isPaying, cancellations, confirm, navigation, services]);
 }
 
 /** Mounted once above the tabs. Brings the seller back to card payments that need them. */

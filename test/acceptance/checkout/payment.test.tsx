@@ -121,17 +121,32 @@ describe('card', () => {
 
     expect(await screen.findByText('Waiting for card')).toBeOnTheScreen();
   });
+});
 
-  it('offers a refund when a payment that was cancelled offline has paid', async () => {
+describe('a card that paid although it was cancelled offline', () => {
+  async function cancelOfflineAndReconnect() {
     const { shop, app } = await launchAtWaitingForCard();
     await app.setOnline(false);
     await pressAll('Cancel', 'Cancel payment');
     await app.restart(() => fakeTerminal.pressButton(shop.terminalId, 'approve'));
-
     await app.setOnline(true);
+  }
+
+  it('is offered for a refund', async () => {
+    await cancelOfflineAndReconnect();
+
     await press('Open receipt to refund');
 
     expect(await screen.findByRole('button', { name: /^Refund/ })).toBeOnTheScreen();
+  });
+
+  it('clears the cart if the seller keeps the payment', async () => {
+    await cancelOfflineAndReconnect();
+
+    await press('Keep it and clear the cart');
+    await openTab('Checkout');
+
+    expect(await screen.findByText('Add products to start a sale')).toBeOnTheScreen();
   });
 });
 

@@ -16,6 +16,7 @@ import { CategoryChips } from './CategoryChips';
 import { looksLikeCode } from './looksLikeCode';
 import { PickerEmptyState } from './PickerEmptyState';
 import { TileGrid } from './TileGrid';
+import { useFocusWhenSheetOpens } from './useFocusWhenSheetOpens';
 
 export interface ProductPickerProps {
   isSearchFocused: boolean;
@@ -30,6 +31,7 @@ export function ProductPicker({
 }: ProductPickerProps): ReactNode {
   const { catalog } = useSession();
   const addProduct = useAddProduct();
+  const searchRef = useFocusWhenSheetOpens(isSearchFocused);
   const insets = useSafeAreaInsets();
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   const [query, setQuery] = useState('');
@@ -60,7 +62,7 @@ export function ProductPicker({
         <SearchField
           label={t('checkout.picker.search')}
           value={query}
-          autoFocus={isSearchFocused}
+          ref={searchRef}
           submitBehavior="submit"
           onChangeText={setQuery}
           onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}

@@ -36,7 +36,7 @@ export function PaymentButtons({ totalMinor, onCancel }: PaymentButtonsProps): R
 
   return (
     <>
-      <Row gap="sm">
+      <Row gap="sm" align="stretch">
         <Button
           label={t('checkout.order.cash')}
           variant="secondary"
@@ -59,4 +59,4 @@ export function PaymentButtons({ totalMinor, onCancel }: PaymentButtonsProps): R
   );
 }
 
-const styles = StyleSheet.create({ cash: { flex: 1 }, card: { flex: 2 } });
+const styles = StyleSheet.create({ cash: { minWidth: '32%' }, card: { flex: 1 } });
