@@ -1,9 +1,10 @@
-import { test as base, expect, type Locator, type Page, type Request } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 import { LOOPBACK_HOST } from '../../../dev/stack/addresses';
 import { currentStack } from '../../../dev/stack/currentStack';
 import { createFakeTerminalClient, type FakeTerminalClient } from '../../fakes/terminal/client';
 import { createSeller, type Seller, type ShopKind } from './createSeller';
+import { trackListenChannels } from './trackListenChannels';
 
 /** Metro can take this long to build the first bundle. */
 const LAUNCH_TIMEOUT_MS = 90_000;
@@ -23,17 +24,6 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true }).last();
 }
 
-/** Makes the app end its Firestore listeners, for which closing the context leaves no time. */
-async function endListeners(page: Page): Promise<void> {
-  if (!page.url().startsWith(currentStack.urls.app)) return;
-  const isTermination = (request: Request) => request.url().includes('TYPE=terminate');
-  // A page that never signed in, or that is closing, sends no such request.
-  await Promise.allSettled([
-    page.waitForRequest(isTermination, { timeout: 1_000 }).then((request) => request.response()),
-    page.evaluate(() => dispatchEvent(new Event('pagehide'))),
-  ]);
-}
-
 export const test = base.extend<Fixtures>({
   async context({ context }, use) {
     await context.route(
@@ -45,9 +35,9 @@ export const test = base.extend<Fixtures>({
 
     const uncaughtErrors: Error[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+    const closeChannels = trackListenChannels(context);
     await use(context);
-    await context.setOffline(false);
-    await Promise.all(context.pages().map(endListeners));
+    await closeChannels();
     expect(uncaughtErrors, 'uncaught errors in the page').toEqual([]);
   },
 
