@@ -58,10 +58,14 @@ export function createProfileStore(
   }
 
   /** Prices are integers in minor units, so another exponent would change every one of them. */
-  function assertPricesKeepValue(currency: string, nextCurrency: string): void {
+  function assertCurrencyAllowed(nextCurrency: string): void {
+    const { currency } = store.getState().profile;
     if (getCurrency(currency).exponent === getCurrency(nextCurrency).exponent) return;
     if (getProductCount(localCatalog.index) > 0) {
-      throw new AppError('currency_exponent_differs', `${currency} to ${nextCurrency}`);
+      throw new AppError(
+        'currency_exponent_differs',
+        `products exist, and ${nextCurrency} has another exponent than ${currency}`,
+      );
     }
     if (!localCatalog.mirror.isComplete) {
       throw new AppError('offline', 'the product count is unknown until the first sync ends');
@@ -70,11 +74,12 @@ export function createProfileStore(
 
   const store = createStore<ProfileState>((_set, get) => ({
     ...data,
+    assertCurrencyAllowed,
     async updateProfile(unparsedInput) {
       connection.getState().assertOnline();
       const input = parseInput(profileInputSchema, unparsedInput);
       const { profile } = get();
-      assertPricesKeepValue(profile.currency, input.currency);
+      assertCurrencyAllowed(input.currency);
       await server.updateProfile(input);
       // If the listener has reported a change meanwhile, it reports this one too.
       if (get().profile === profile) setProfile({ ...profile, ...input });

@@ -18,14 +18,16 @@ export interface ConnectionState {
   pendingCount: number;
   /** Throws `offline` unless `isOnline`. Every online-only action starts with it. */
   assertOnline(): void;
-  /** Resolves once the outbox is empty, but for cash sales that the server refuses. Rejects with `offline`. */
+  /** Resolves once the outbox is empty, refused cash sales aside. Rejects with `offline`. */
   flushOutbox(): Promise<void>;
 }
 
 export interface ProfileState {
   profile: Profile;
   scanAdThreshold: number;
-  /** Online only. Rejects with `currency_exponent_differs` while products exist. */
+  /** Throws `currency_exponent_differs` if a change to `currency` would change existing prices. */
+  assertCurrencyAllowed(currency: string): void;
+  /** Online only. Rejects like `assertCurrencyAllowed`. */
   updateProfile(input: ProfileInput): Promise<void>;
 }
 
