@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { fontAssets, ThemeContext, themes } from '../theme';
-import { ToastHost } from './ui';
+import { ModalQueueProvider, ToastHost } from './ui';
 
 /** What every screen needs, signed in or not: fonts, theme, gestures, safe areas and toasts. */
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
@@ -18,7 +18,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.brand }}>
         <SafeAreaProvider>
           <StatusBar style="light" />
-          {(areFontsLoaded || fontError) && children}
+          <ModalQueueProvider>{(areFontsLoaded || fontError) && children}</ModalQueueProvider>
           <ToastHost />
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -27,10 +27,12 @@ test('profile', async ({ page, signIn, capture }) => {
 
   await press(page, 'Edit profile');
   await capture('profile-edit');
-  await page.getByTestId('picker-Currency').selectOption('JPY');
+  await page.getByTestId('picker-Currency').selectOption('GBP');
   await press(page, 'Save');
   await capture('profile-currency-confirm');
-  await press(page, 'Change currency');
+  await press(page, 'Cancel');
+  await page.getByTestId('picker-Currency').selectOption('JPY');
+  await press(page, 'Save');
   await expect(page.getByText(/different number of decimals/)).toBeVisible();
   await capture('profile-currency-refused');
   await press(page, 'Back');
@@ -72,8 +74,8 @@ test('taxes', async ({ page, context, signIn, capture }) => {
   await press(page, 'Add tax');
   await press(page, 'Save');
   await capture('tax-invalid');
-  await page.getByLabel('Name').fill('vat');
-  await page.getByLabel('Rate').fill('7.5');
+  await page.getByLabel('Name', { exact: true }).fill('vat');
+  await page.getByLabel('Rate', { exact: true }).fill('7.5');
   await press(page, 'Save');
   await expect(page.getByText('You already have a tax with this name.')).toBeVisible();
   await capture('tax-duplicate');

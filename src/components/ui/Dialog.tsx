@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { createStyles, radius, shadows, spacing } from '../../theme';
+import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -16,13 +17,7 @@ export function Dialog({ title, isOpen, onClose, children }: DialogProps): React
   const styles = useStyles();
   if (!isOpen) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <QueuedModal transparent animationType="fade" onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           accessible={false}
@@ -43,7 +38,7 @@ export function Dialog({ title, isOpen, onClose, children }: DialogProps): React
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </QueuedModal>
   );
 }
 

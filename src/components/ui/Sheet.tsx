@@ -80,7 +80,7 @@ export function Sheet({ title, isOpen, onClose, isFullHeight, children }: SheetP
       snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
-      topInset={insets.top + spacing.xl}
+      topInset={insets.top + spacing.sm}
       onDismiss={handleDismiss}
     >
       {isFullHeight ? (

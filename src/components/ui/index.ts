@@ -17,6 +17,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './PickerField';
 export * from './ProgressBar';
+export * from './QueuedModal';
 export * from './SearchField';
 export * from './Sheet';
 export * from './Skeleton';

@@ -40,7 +40,7 @@ const resolver = zodResolver(profileInputSchema, {
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const { profile: profileStore, services } = useSession();
-  const { profile, updateProfile } = profileStore.getState();
+  const { profile, updateProfile, assertCurrencyAllowed } = profileStore.getState();
   const confirm = useConfirm();
   const { control, handleSubmit, setError, formState } = useForm<ProfileInput>({
     resolver,
@@ -65,6 +65,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
 
   const save = useAction(
     handleSubmit(async (input) => {
+      assertCurrencyAllowed(input.currency);
       if (input.currency !== profile.currency && !(await confirmCurrency(input.currency))) return;
       await updateProfile(input);
       showToast({ tone: 'success', title: t('profile.saved') });

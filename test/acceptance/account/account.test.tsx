@@ -85,12 +85,12 @@ describe('profile', () => {
 
   it('refuses a currency with other decimals while products exist', async () => {
     const shop = await createShop();
-    await shop.addProduct();
+    await shop.addProduct({ name: 'Coffee' });
     await openFromProfile(shop, 'Edit profile');
+    await screen.findByText('Coffee', { includeHiddenElements: true });
 
     await pickOption('Currency', 'JPY');
     await press('Save');
-    await answerConfirmation('Change currency');
 
     expect(await screen.findByText(/different number of decimals/)).toBeVisible();
   });
