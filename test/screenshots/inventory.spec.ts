@@ -90,6 +90,7 @@ test('product', async ({ page, context, signIn, capture, isSmall }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Clear search').click();
   await getField(page, 'Search name, SKU or barcode').fill(isSmall ? '' : 'le');
+  await expect(getButton(page, /Waiting to sync$/)).toBeVisible();
   await capture('list-pending');
 });
 

@@ -37,7 +37,9 @@ function AdVideo({ playback, ad }: AdOverlayProps & { ad: VideoAd }): ReactNode 
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   });
 
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEventListener(player, 'timeUpdate', ({ currentTime }) => reportPosition(currentTime));
   useEventListener(player, 'playToEnd', () => end('completed'));
   useEventListener(player, 'statusChange', ({ status }) => {

@@ -24,8 +24,8 @@ async function renderImage(
 async function saveDownscaledJpeg(original: ImageRef, longestSide: number): Promise<string> {
   const scale = Math.min(1, longestSide / Math.max(original.width, original.height));
   const image = await renderImage(original, {
-    width: Math.ceil(original.width * scale),
-    height: Math.ceil(original.height * scale),
+    width: Math.max(1, Math.round(original.width * scale)),
+    height: Math.max(1, Math.round(original.height * scale)),
   });
   try {
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;

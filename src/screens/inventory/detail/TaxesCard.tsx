@@ -13,6 +13,7 @@ import { useMoney } from '../../../hooks/useMoney';
 import { useSessionStore } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
 import { radius, useTheme, type ColorName } from '../../../theme';
+import { TaxesLoadStatus } from '../TaxesLoadStatus';
 
 const NET_COLOR: ColorName = 'primary';
 const TAX_COLORS: readonly ColorName[] = ['accent', 'offlineDot', 'error', 'placeholder'];
@@ -46,7 +47,9 @@ function LegendDot({ color }: { color: ColorName }): ReactNode {
 /** How the selling price divides into the net price and each applied tax. */
 export function TaxesCard({ product }: { product: Product }): ReactNode {
   const money = useMoney();
-  const taxes = useSessionStore('taxes', (state) => state.taxes);
+  const { taxes, status } = useSessionStore('taxes', (state) => state);
+  if (status !== 'ready') return <TaxesLoadStatus />;
+
   const { priceMinor, taxIds } = product;
   const appliedTaxes = getAppliedTaxes(taxIds, taxes);
   const exemptNames = getExemptTaxes(taxIds, taxes).map((tax) => tax.name);

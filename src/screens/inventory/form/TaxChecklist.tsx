@@ -9,21 +9,13 @@ import Percent from 'lucide-react-native/icons/percent';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import {
-  Banner,
-  CheckboxRow,
-  Column,
-  ListRow,
-  RowGroup,
-  SkeletonList,
-  Text,
-  ValueRow,
-} from '../../../components/ui';
+import { CheckboxRow, Column, ListRow, RowGroup, Text, ValueRow } from '../../../components/ui';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useMoney } from '../../../hooks/useMoney';
 import { useSessionStore } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
 import { createStyles, spacing } from '../../../theme';
+import { TaxesLoadStatus } from '../TaxesLoadStatus';
 import type { ProductFormControl } from './useProductForm';
 
 /** The active taxes, with the split of the typed price below them. */
@@ -31,15 +23,11 @@ export function TaxChecklist({ control }: { control: ProductFormControl }): Reac
   const styles = useStyles();
   const navigation = useAppNavigation();
   const money = useMoney();
-  const { taxes, status, retryLoad } = useSessionStore('taxes', (state) => state);
+  const { taxes, status } = useSessionStore('taxes', (state) => state);
   const { value, onChange } = useController({ control, name: 'taxIds' }).field;
   const price = parsePrice(useWatch({ control, name: 'price' }), money.currency, money.locale);
 
-  if (status === 'loading') return <SkeletonList rowCount={1} />;
-  if (status === 'failed') {
-    const action = { label: t('common.retry'), onPress: retryLoad };
-    return <Banner tone="warning" title={t('inventory.taxes.loadFailed')} action={action} />;
-  }
+  if (status !== 'ready') return <TaxesLoadStatus />;
 
   const activeTaxes = taxes.filter((tax) => tax.isActive);
   if (activeTaxes.length === 0) {

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { Product } from '@snaptill/domain';
-import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, SearchField } from '../../../components/ui';
@@ -27,9 +27,8 @@ export function ProductList(): ReactNode {
   const listRef = useRef<FlashListRef<Product>>(null);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<StockFilter>('all');
-  // The typed text never waits for the rows to render.
-  const listedQuery = useDeferredValue(query);
-  const matches = useProductSearch(listedQuery);
+  // Not deferred: FlashList mutates its state while rendering, and crashes if React interrupts that.
+  const matches = useProductSearch(query);
   const products = useMemo(() => filterByStock(matches, filter), [matches, filter]);
   const lastIndex = products.length - 1;
   useScrollToTop(listRef);
@@ -71,7 +70,7 @@ export function ProductList(): ReactNode {
           <SearchField label={t('inventory.search')} value={query} onChangeText={setQuery} />
         </Column>
       }
-      ListEmptyComponent={<NoResults query={listedQuery} filter={filter} onShowAll={showAll} />}
+      ListEmptyComponent={<NoResults query={query} filter={filter} onShowAll={showAll} />}
     />
   );
 }
