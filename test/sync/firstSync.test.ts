@@ -54,8 +54,9 @@ it('resumes from the stored page after a kill', async () => {
   });
   await waitUntil(() => getStoredCursorIndex(device) >= 500);
 
-  await device.restart();
-  device.firestoreProxy.isRecording = true;
+  await device.kill();
+  device.firestoreProxy.startRecording();
+  await device.launch();
   device.setConnected(true);
   await device.waitUntilSynced();
 

@@ -8,9 +8,8 @@ export type ProxyMode = 'forward' | 'refuse' | 'drop_responses' | 'stall';
 
 /** A TCP proxy between one test device and a local emulator, for network faults. */
 export class EmulatorProxy {
-  /** What the emulator has sent, if `isRecording`. */
-  responses: Buffer[] = [];
-  isRecording = false;
+  /** What the emulator has sent since `startRecording`. */
+  responses?: Buffer[];
 
   private mode: ProxyMode = 'forward';
   private readonly sockets = new Set<Socket>();
@@ -27,6 +26,12 @@ export class EmulatorProxy {
   setMode(mode: ProxyMode): void {
     if (mode === 'refuse' || this.mode === 'stall') this.closeSockets();
     this.mode = mode;
+  }
+
+  /** Closes the open connections, on which responses to an earlier launch may still arrive. */
+  startRecording(): void {
+    this.closeSockets();
+    this.responses = [];
   }
 
   close(): void {
@@ -50,7 +55,7 @@ export class EmulatorProxy {
       if (this.mode !== 'stall') emulator.write(data);
     });
     emulator.on('data', (data) => {
-      if (this.isRecording) this.responses.push(data);
+      this.responses?.push(data);
       if (this.mode === 'drop_responses') client.destroy();
       if (this.mode === 'forward') client.write(data);
     });

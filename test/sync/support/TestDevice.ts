@@ -3,25 +3,16 @@ import '../../../dev/stack/setUpEnvironment';
 import { randomUUID } from 'node:crypto';
 
 import { findProducts, getProduct, type Product, type ProductInput } from '@snaptill/domain';
-import { deleteApp } from 'firebase/app';
-import { connectAuthEmulator, inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { connectFirestoreEmulator, setLogLevel, terminate } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { PROJECT_ID } from '../../../dev/stack/addresses';
 import { currentStack } from '../../../dev/stack/currentStack';
 import type { AppServices } from '../../../src/services/AppServices';
 import type { Device } from '../../../src/services/device/Device';
-import { createFirebaseClient } from '../../../src/services/firebase/FirebaseClient';
 import { createSyncSession } from '../../../src/stores/sync/createSyncSession';
 import type { Notice, SyncSession } from '../../../src/stores/sync/SyncSession';
-import { getAdminAuth } from '../../support/emulator';
 import { EmulatorProxy } from './EmulatorProxy';
+import { closeFirebaseClient, openFirebaseClient } from './firebaseClients';
 import { MemoryStorage } from './MemoryStorage';
 import { waitUntil } from './waitUntil';
-
-// The SDK logs every refused write and lost connection, which these tests cause on purpose.
-setLogLevel('silent');
 
 /** One phone: its storage, clock and network, and the real sync session on the emulators. */
 export class TestDevice {
@@ -32,7 +23,7 @@ export class TestDevice {
   readonly firestoreProxy = new EmulatorProxy(currentStack.ports.firestore);
   readonly functionsProxy = new EmulatorProxy(currentStack.ports.functions);
 
-  private proxyPorts?: [number, number];
+  private proxyPorts?: { firestore: number; functions: number };
   private isConnected = true;
   private readonly networkListeners = new Set<(isConnected: boolean) => void>();
   private readonly foregroundListeners = new Set<() => void>();
@@ -42,10 +33,15 @@ export class TestDevice {
   constructor(public uid: string = randomUUID()) {}
 
   /** Starts the app with a new Firebase client and what is in `storage`. */
-  async launch(): Promise<this> {
-    const firebase = await this.signIn();
+  async launch(createSession = createSyncSession): Promise<this> {
+    this.proxyPorts ??= {
+      firestore: await this.firestoreProxy.listen(),
+      functions: await this.functionsProxy.listen(),
+    };
+    const firebase = await openFirebaseClient(this.uid, this.proxyPorts);
+    this.cleanUps.push(() => closeFirebaseClient(firebase));
     const services = { firebase, storage: this.storage, device: this.createDevice() };
-    this.session = await createSyncSession({
+    this.session = await createSession({
       uid: this.uid,
       services: services as Partial<AppServices> as AppServices,
       notify: (notice) => this.notices.push(notice),
@@ -118,24 +114,6 @@ export class TestDevice {
   editProduct(productId: string, fields: Partial<ProductInput>): Promise<Product> {
     const original = this.getProduct(productId)!;
     return this.catalog.saveProduct({ original, input: { ...original, ...fields } });
-  }
-
-  private async signIn(): Promise<AppServices['firebase']> {
-    const { host, ports } = currentStack;
-    this.proxyPorts ??= [await this.firestoreProxy.listen(), await this.functionsProxy.listen()];
-    const firebase = createFirebaseClient({
-      config: { projectId: PROJECT_ID, apiKey: 'demo' },
-      persistence: inMemoryPersistence,
-      appName: randomUUID(),
-    });
-    connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-    connectFirestoreEmulator(firebase.firestore, host, this.proxyPorts[0]);
-    connectFunctionsEmulator(firebase.functions, host, this.proxyPorts[1]);
-    this.cleanUps.push(() =>
-      terminate(firebase.firestore).then(() => deleteApp(firebase.auth.app)),
-    );
-    await signInWithCustomToken(firebase.auth, await getAdminAuth().createCustomToken(this.uid));
-    return firebase;
   }
 
   private createDevice(): Device {

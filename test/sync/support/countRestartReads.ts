@@ -10,7 +10,7 @@ const DOCUMENT_NAME_PATTERN = /\/documents\/(products|profiles|settings)\/[\w-]{
 
 /** Counts the documents, taxes aside, that `device` received since its proxy began recording. */
 export function countReceivedDocuments(device: TestDevice): number {
-  const responseText = Buffer.concat(device.firestoreProxy.responses).toString('latin1');
+  const responseText = Buffer.concat(device.firestoreProxy.responses ?? []).toString('latin1');
   // The emulator sends a query's whole result again at any write to the collection.
   return new Set(responseText.match(DOCUMENT_NAME_PATTERN)).size;
 }
@@ -21,7 +21,7 @@ export function countReceivedDocuments(device: TestDevice): number {
  */
 export async function countRestartReads(device: TestDevice): Promise<number> {
   await device.kill();
-  device.firestoreProxy.isRecording = true;
+  device.firestoreProxy.startRecording();
   await device.launch();
 
   const marker = { ...device.listProducts()[0]!, id: randomUUID(), sku: undefined };
