@@ -1,14 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import { assignOwnTerminal, getTerminalId } from '../../dev/accounts/createAccount';
 import { currentStack } from '../../dev/stack/currentStack';
-import { test } from './support/fixtures';
+import { createTestSeller } from '../support/testSeller';
+import { expect, test } from './support/fixtures';
 
 test('local sign-in page', async ({ page, capture }) => {
   await page.goto(`${currentStack.urls.signIn}/authorize`);
   await capture('sign-in');
 });
 
-test('dev page', { tag: '@not-small' }, async ({ page, capture }) => {
+test('dev page', { tag: '@not-small' }, async ({ page, capture, terminal }) => {
+  const { uid, call } = await createTestSeller();
+  const terminalId = getTerminalId(uid);
+  await assignOwnTerminal(uid);
+  await call('pairTerminal', { terminalId });
+  await terminal.setBehavior(terminalId, { payment: 'manual' });
   await page.setViewportSize({ width: 1280, height: 720 });
   await page.goto(currentStack.urls.devServer);
-  await page.getByRole('radio', { checked: true }).waitFor();
-  await capture('dev-page');
+
+  const transactionId = randomUUID();
+  const payment = call('collectPayment', {
+    transactionId,
+    attemptId: randomUUID(),
+    lines: [{ nameSnapshot: 'Gift hamper', unitPriceMinor: 4250, qty: 1, taxSnapshot: [] }],
+    currency: 'EUR',
+    utcOffsetMinutes: 0,
+  });
+  await expect(page.getByText('€42.50')).toBeVisible();
+  await capture('waiting');
+
+  await terminal.pressButton(terminalId, 'approve');
+  await payment;
+  const email = `customer-${Date.now() % 1000}@example.com`;
+  await call('emailReceipt', { requestId: randomUUID(), transactionId, email, locale: 'en' });
+  await expect(page.getByRole('combobox')).toContainText(email);
+  await expect(page.frameLocator('iframe').getByText('Gift hamper')).toBeVisible();
+  await capture('mail');
 });
