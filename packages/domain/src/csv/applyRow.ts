@@ -2,7 +2,6 @@ import { normalizeBarcode, normalizeSku } from '../catalog/normalize';
 import type { Product, ProductInput } from '../schemas/product';
 import type { Tax } from '../schemas/tax';
 import type { CatalogRow } from './CatalogRow';
-import { joinLines } from './parseTextCells';
 import { resolveTaxIds } from './resolveTaxIds';
 
 /** The fields that an import changes on a product. It never unsets one. */
@@ -12,16 +11,17 @@ function normalizeLineBreaks(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
-function normalizeLine(text: string): string {
-  return joinLines(normalizeLineBreaks(text));
+/** Makes line breaks, no-break spaces and repeated spaces equal to one space. */
+export function normalizeSpaces(text: string): string {
+  return text.replace(/\s+/g, ' ');
 }
 
 /** For each text field, the form in which two values count as the same. */
 const TEXT_NORMALIZERS = [
-  ['name', normalizeLine],
+  ['name', normalizeSpaces],
   ['sku', normalizeSku],
   ['barcode', normalizeBarcode],
-  ['category', normalizeLine],
+  ['category', normalizeSpaces],
   ['description', normalizeLineBreaks],
 ] as const;
 

@@ -4,9 +4,8 @@ import { normalizeBarcode, normalizeName, normalizeSku } from '../catalog/normal
 import type { CatalogIndex } from '../catalog/types';
 import type { Product } from '../schemas/product';
 import type { Tax } from '../schemas/tax';
-import { buildProductPatch, isEmptyPatch } from './applyRow';
+import { buildProductPatch, isEmptyPatch, normalizeSpaces } from './applyRow';
 import type { CatalogRow } from './CatalogRow';
-import { joinLines } from './parseTextCells';
 import { reasons } from './reasons';
 
 /** A row with neither `product` nor `refusal` is a new product. */
@@ -61,7 +60,7 @@ function matchByCode(matches: readonly RowMatch[], index: CatalogIndex): void {
 }
 
 function getNameKey({ name }: { name: string }): string {
-  return normalizeName(joinLines(name));
+  return normalizeName(normalizeSpaces(name));
 }
 
 function groupByName<Item>(items: readonly Item[], getKey: (item: Item) => string) {

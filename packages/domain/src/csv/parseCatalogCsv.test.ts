@@ -132,6 +132,7 @@ describe('a refused file', () => {
     ['has only prices without tax', 'Name,Price (excl. VAT)\nTea,2', /No Price column/],
     ['is a workbook', 'PK\x03\x04\x14', /workbook.*CSV UTF-8/],
     ['is UTF-16', 'N\0a\0m\0e\0', /isn't UTF-8/],
+    ['is one line of JSON', JSON.stringify(Array(5000).fill(7)), /too many columns/],
     ['is too large', 'x'.repeat(MAX_CSV_BYTES + 1), /larger than 20 MB/],
     ['has too many products', buildRows(MAX_PRODUCT_COUNT + 1), /more than 50,000 products/],
   ])('%s', (_problem, text, reason) => {

@@ -44,6 +44,12 @@ describe('matching', () => {
     expect(getPatches(plan('Name,Price,SKU\nTea,2,T-1', [{}]))).toEqual({ p0: { sku: 'T-1' } });
   });
 
+  it('ignores the kind and number of spaces in a name', () => {
+    expect(plan('Name,Price\nGreen\u00a0 Tea,2', [{ name: 'Green Tea' }]).unchanged).toHaveLength(
+      1,
+    );
+  });
+
   it('takes a product of the same name with another SKU for another product', () => {
     expect(plan('Name,Price,SKU\nTea,2,T-2', [{ sku: 'T-1' }]).created).toHaveLength(1);
   });

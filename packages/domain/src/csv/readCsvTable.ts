@@ -21,6 +21,8 @@ type Layout = Omit<CsvTable, keyof SplitRecords> & {
 
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
 const SAMPLE_LINE_COUNT = 30;
+const MAX_SAMPLE_LENGTH = 200_000;
+const MAX_COLUMN_COUNT = 1_000;
 /** Excel's delimiter hint, a line that it does not show. */
 const DELIMITER_HINT = /^"?sep=."?\n/i;
 const NUMBER_CELL = /^\W*\d[\d.,]*\W*$/;
@@ -100,7 +102,7 @@ export function readCsvTable(text: string): CsvTable {
     .replace(/^\ufeff/, '')
     .replace(/\r\n?/g, '\n')
     .replace(DELIMITER_HINT, '');
-  const sample = getSample(lines);
+  const sample = getSample(lines).slice(0, MAX_SAMPLE_LENGTH);
   if (sample.includes('\0')) throw new CsvFileError(reasons.notUtf8);
 
   const { score, ...layout } = DELIMITERS.filter(
@@ -108,6 +110,7 @@ export function readCsvTable(text: string): CsvTable {
   )
     .map((delimiter) => findLayout(sample, delimiter))
     .sort(compareLayouts)[0]!;
+  if (layout.headers.length > MAX_COLUMN_COUNT) throw new CsvFileError(reasons.notATable);
   const table = { ...layout, ...splitRecords(lines, layout.delimiter) };
 
   const { records, firstDataIndex } = table;

@@ -17,6 +17,8 @@ export const reasons = {
     'This is a spreadsheet workbook, not a CSV file. Open it in your spreadsheet app and save it as “CSV UTF-8”.',
   notUtf8:
     "This file isn't UTF-8 text, so letters like é can't be read. Open it in your spreadsheet app and save it as “CSV UTF-8”.",
+  notATable:
+    'This file has too many columns to be a product list. Export your products as CSV, one row for each.',
   noRows: 'This file has no product rows. Add a header row, then one row for each product.',
   tooManyRows: `This file has more than ${formatCount(MAX_PRODUCT_COUNT)} products, the most that a shop can hold. Remove some rows and try again.`,
   missingColumn: (field: string) =>

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { PlannedRow, RowError } from '@snaptill/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { CardRow } from '../../../components/CardRow';
 import { Card, Column, Text } from '../../../components/ui';
-import { createStyles, radius, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { PlannedRowView } from './PlannedRowView';
 import { RejectionView } from './RejectionView';
 
@@ -17,7 +18,6 @@ interface RowListProps {
 
 /** A virtualised card of a file's rows. */
 export function RowList({ rows, header, emptyText }: RowListProps): ReactNode {
-  const styles = useStyles();
   return (
     <FlashList
       data={rows}
@@ -40,32 +40,18 @@ export function RowList({ rows, header, emptyText }: RowListProps): ReactNode {
         )
       }
       renderItem={({ item, index }) => (
-        <View
-          accessible
-          style={[
-            styles.row,
-            index === 0 && styles.first,
-            index === rows.length - 1 && styles.last,
-          ]}
-        >
-          {'reason' in item ? <RejectionView rejection={item} /> : <PlannedRowView row={item} />}
-        </View>
+        <CardRow isFirst={index === 0} isLast={index === rows.length - 1}>
+          <View accessible style={styles.row}>
+            {'reason' in item ? <RejectionView rejection={item} /> : <PlannedRowView row={item} />}
+          </View>
+        </CardRow>
       )}
     />
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { padding: spacing.lg },
   header: { paddingBottom: spacing.md },
-  row: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-}));
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
