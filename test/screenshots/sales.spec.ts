@@ -110,6 +110,9 @@ test('loading, offline and error', NOT_SMALL, async ({ page, context, signIn, ca
   await context.setOffline(true);
   await waitForText(page, "You're offline");
   await capture('offline');
+  await press(page, /, Paid, /);
+  await press(page, 'Refund');
+  await capture('refund-offline');
 
   await context.setOffline(false);
   const malformedSale = { ownerId: seller.uid, createdAt: Date.now() };
@@ -179,7 +182,7 @@ test('new sale', async ({ page, context, signIn, capture }) => {
   await capture('unsynced');
 });
 
-test('email', async ({ page, signIn, capture }) => {
+test('email and share', async ({ page, signIn, capture }) => {
   const sale = await recordThreeLineSale(await signIn('demo'), 'card');
   await openReceipt(page, sale.receiptNumber);
   await capture('receipt');
@@ -201,6 +204,11 @@ test('email', async ({ page, signIn, capture }) => {
   await press(page, 'Send receipt');
   await waitForText(page, 'Receipt sent');
   await capture('email-sent');
+  await press(page, 'Done');
+
+  const popup = page.waitForEvent('popup');
+  await press(page, 'Share');
+  await capture('shared-document', await popup);
 });
 
 test('refund', async ({ page, signIn, capture, terminal }) => {
@@ -216,6 +224,9 @@ test('refund', async ({ page, signIn, capture, terminal }) => {
   await capture('refund-whole');
   await press(page, 'Choose items');
   await press(page, /^Increase/);
+  await press(page, /^Quantity of/);
+  await capture('refund-quantity');
+  await press(page, 'Cancel');
   await page.getByRole('switch', { name: 'Return to stock' }).click();
   await capture('refund-items');
 

@@ -9,7 +9,9 @@ import { t } from '../../i18n';
 import { checkoutScreens } from '../checkout/routes';
 import { formatSaleDateTime } from './formatSaleDates';
 
-function getNoticeName({ notice, hasUnresolvedAttempt }: Transaction) {
+type NoticeName = 'paidLate' | 'reversed' | 'reversing' | 'notReversed' | 'manualCheck';
+
+function getNoticeName({ notice, hasUnresolvedAttempt }: Transaction): NoticeName {
   if (notice === 'paid_late') return 'paidLate';
   if (notice === 'reversed_after_cancel') return 'reversed';
   if (notice === 'needs_manual_check') return 'manualCheck';
@@ -53,7 +55,7 @@ export function usePaymentNotices(): void {
     });
     isDialogOpenRef.current = false;
     markNoticeShown(sale);
-    if (shouldOpenSale) navigation.push('Receipt', { transactionId: sale.id });
+    if (shouldOpenSale) navigation.navigate('Receipt', { transactionId: sale.id });
   });
 
   useEffect(() => {

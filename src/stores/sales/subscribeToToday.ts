@@ -1,11 +1,11 @@
-import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { startOfDay } from 'date-fns/startOfDay';
+import { getLocalDate } from '@snaptill/domain';
 
 import type { Device } from '../../services/device/Device';
+import { getUtcOffsetMinutes } from '../../services/device/getUtcOffsetMinutes';
 
 export function getToday(device: Device): string {
-  return lightFormat(device.getTime(), 'yyyy-MM-dd');
+  const time = device.getTime();
+  return getLocalDate(time, getUtcOffsetMinutes(time));
 }
 
 /** Reports the date at local midnight, and on each resume because a suspended app runs no timer. */
@@ -14,7 +14,8 @@ export function subscribeToToday(device: Device, listener: (today: string) => vo
 
   function scheduleReport(): void {
     const time = device.getTime();
-    timer = setTimeout(reportToday, startOfDay(addDays(time, 1)).getTime() - time);
+    const nextMidnight = new Date(time).setHours(24, 0, 0, 0);
+    timer = setTimeout(reportToday, nextMidnight - time);
   }
 
   function reportToday(): void {

@@ -22,7 +22,7 @@ import {
   openSales,
   sellByCard,
   sellForCash,
-} from './salesHelpers';
+} from './salesSetUp';
 
 const inbox = createInboxClient(currentStack.urls.fakeInbox);
 

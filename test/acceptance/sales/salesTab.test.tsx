@@ -22,7 +22,7 @@ import {
   openSales,
   sellByCard,
   sellForCash,
-} from './salesHelpers';
+} from './salesSetUp';
 
 const DAY_MS = 24 * 60 * 60_000;
 /** What the FlashList mock measures for every item. */

@@ -45,7 +45,7 @@ export function RefundForm({ sale, draft }: RefundFormProps): ReactNode {
   const amount = money.format(totals.totalMinor);
   const method = getRefundMethod(sale);
   const methodHint = t(`sales.refund.methodHints.${method}`);
-  const isUntouched = getRefundStatus(sale) === 'none';
+  const hasRefunds = getRefundStatus(sale) !== 'none';
 
   const submit = useAction(async () => {
     const isConfirmed = await confirm({
@@ -75,7 +75,7 @@ export function RefundForm({ sale, draft }: RefundFormProps): ReactNode {
       <OfflineBanner message={t('sales.refund.offline')} />
       <Row gap="sm" style={styles.chips}>
         <Chip
-          label={t(isUntouched ? 'sales.refund.wholeSale' : 'sales.refund.everythingLeft')}
+          label={t(hasRefunds ? 'sales.refund.everythingLeft' : 'sales.refund.wholeSale')}
           isSelected={draft.isWholeSale}
           onPress={() => draft.setIsWholeSale(true)}
         />
