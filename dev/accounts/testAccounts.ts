@@ -1,7 +1,4 @@
-import {
-  createFakeTerminalClient,
-  type FakeTerminalClient,
-} from '../../test/fakes/terminal/client';
+import { createFakeTerminalClient } from '../../test/fakes/terminal/client';
 import { seedDemoShop } from '../demoShop/seedDemoShop';
 import { currentStack } from '../stack/currentStack';
 import {

@@ -6,7 +6,6 @@ import {
   signInWithCredential,
   type Auth,
 } from 'firebase/auth';
-import { terminate } from 'firebase/firestore';
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
 
@@ -56,8 +55,6 @@ export async function startInBrowser(): Promise<void> {
     csvFiles: createBrowserCsvFiles(),
     pdfSharer: createBrowserPdfSharer(),
   });
-  // The emulator keeps evaluating the listeners of a page that closed without ending them.
-  addEventListener('pagehide', () => void terminate(services.firebase.firestore));
   await signInFromUrl(services.firebase.auth);
   registerRootComponent(() => createElement(App, { services }));
 }

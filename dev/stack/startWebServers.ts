@@ -8,6 +8,6 @@ import type { StackContext } from './StackContext';
 export async function startWebServers({ stack, bindHost }: StackContext): Promise<Service> {
   return combineServices([
     await startHttpServer(await createSignInServer(stack), stack.ports.signIn, bindHost),
-    await startHttpServer(createDevServer(stack), stack.ports.devServer, bindHost),
+    await startHttpServer(createDevServer(), stack.ports.devServer, bindHost),
   ]);
 }

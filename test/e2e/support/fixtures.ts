@@ -2,6 +2,7 @@ import { test as base, expect, type Locator, type Page } from '@playwright/test'
 
 import { LOOPBACK_HOST } from '../../../dev/stack/addresses';
 import { currentStack } from '../../../dev/stack/currentStack';
+import { common } from '../../../src/i18n/en/common';
 import { createFakeTerminalClient, type FakeTerminalClient } from '../../fakes/terminal/client';
 import { createSeller, type Seller, type ShopKind } from './createSeller';
 import { trackListenChannels } from './trackListenChannels';
@@ -35,10 +36,19 @@ export const test = base.extend<Fixtures>({
 
     const uncaughtErrors: Error[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
-    const closeChannels = trackListenChannels(context);
+    const removeListeners = trackListenChannels(context);
     await use(context);
-    await closeChannels();
+    await removeListeners();
     expect(uncaughtErrors, 'uncaught errors in the page').toEqual([]);
+  },
+
+  async page({ page }, use) {
+    await use(page);
+    // The app's error boundary catches a render error, so it is not among the uncaught errors.
+    const crashScreenCount = page.isClosed()
+      ? 0
+      : await page.getByText(common.crash.action).count();
+    expect(crashScreenCount, 'crash screens in the page').toBe(0);
   },
 
   async signIn({ page }, use) {
