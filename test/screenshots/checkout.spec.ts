@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expirePayment } from '../support/checkout/expirePayment';
 import { expect, getButton, getTab, LONG_PRODUCT_NAME, test } from './support/fixtures';
+import { showJarToCamera } from './support/showJarToCamera';
 
 const CART_PRODUCT_NAMES = ['Baguette', 'Blueberry muffin', 'Blueberry muffin', 'Butter croissant'];
 
@@ -103,6 +104,7 @@ test('free sale', { tag: '@not-small' }, async ({ page, signIn, capture }) => {
 });
 
 test('scanner', async ({ page, signIn, capture }) => {
+  await showJarToCamera(page);
   await installBarcodeDetector(page);
   const { products } = await signIn('demo');
   await getTab(page, 'Checkout').click();

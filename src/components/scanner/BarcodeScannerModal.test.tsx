@@ -2,11 +2,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { fakeCamera } from '../../../test/support/native/mocks/expoCamera';
+import { ModalQueueProvider } from '../ui';
 import { BarcodeScannerModal } from './BarcodeScannerModal';
 
 function renderScanner() {
   const props = { onScan: jest.fn(), onClose: jest.fn(), onOpenSettings: jest.fn() };
-  render(<BarcodeScannerModal isOpen {...props} />);
+  render(<BarcodeScannerModal isOpen {...props} />, { wrapper: ModalQueueProvider });
   return props;
 }
 

@@ -1,9 +1,8 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 
 import { t } from '../../i18n';
-import { Button } from '../ui';
+import { Button, QueuedModal } from '../ui';
 import { CameraPermissionGate } from './CameraPermissionGate';
 import { Viewfinder } from './Viewfinder';
 
@@ -27,12 +26,7 @@ function OpenScanner({ onScan, onClose, onOpenSettings }: BarcodeScannerModalPro
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      onRequestClose={onClose}
-    >
+    <QueuedModal animationType="slide" onRequestClose={onClose}>
       <CameraPermissionGate
         title={t('checkout.scanner.title')}
         explanation={t('checkout.scanner.explanation')}
@@ -49,7 +43,7 @@ function OpenScanner({ onScan, onClose, onOpenSettings }: BarcodeScannerModalPro
           onBarcode={handleBarcode}
         />
       </CameraPermissionGate>
-    </Modal>
+    </QueuedModal>
   );
 }
 

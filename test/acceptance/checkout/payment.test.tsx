@@ -16,6 +16,7 @@ import {
   launchCheckout,
   pressAll,
 } from '../../support/checkout/checkoutActions';
+import { expirePayment } from '../../support/checkout/expirePayment';
 
 describe('card', () => {
   it('check 9: a declined payment keeps the cart, and Retry sends it again', async () => {
@@ -103,6 +104,17 @@ describe('card', () => {
 
     expect(await screen.findByRole('button', { name: 'Collect payment' })).toBeOnTheScreen();
     await expectSales(shop, [{ status: 'cancelled' }]);
+  });
+
+  it('completes a timed-out sale whose approval arrives late', async () => {
+    const { shop } = await launchAtWaitingForCard('approve_late');
+    await expirePayment(shop.uid);
+    await screen.findByText('Terminal did not respond');
+
+    await fakeTerminal.pressButton(shop.terminalId, 'approve');
+
+    await findReceipt();
+    expect(await getChargedMinor(shop)).toBe(1200);
   });
 
   it('shows the approval that arrived while the app was killed', async () => {

@@ -21,8 +21,8 @@ export async function launchCheckout(payment: TerminalMode = 'approve') {
 }
 
 /** Resolves once the terminal is asking for the card for one Coffee. */
-export async function launchAtWaitingForCard() {
-  const { shop, app } = await launchCheckout('manual');
+export async function launchAtWaitingForCard(payment: TerminalMode = 'manual') {
+  const { shop, app } = await launchCheckout(payment);
   await pressAll('Add Coffee', 'Review', 'Collect payment');
   await waitFor(async () =>
     expect(await fakeTerminal.listOperations(shop.terminalId)).toHaveLength(1),

@@ -26,7 +26,7 @@ function Figure({ label, amount }: { label: string; amount: string }): ReactNode
         {label}
       </Text>
       <Text
-        variant={amount.length > 12 ? 'badge' : 'headline'}
+        variant={amount.length > 14 ? 'badge' : 'rowTitle'}
         isTabular
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -1,10 +1,16 @@
 import { suggestTenders } from '@snaptill/domain';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, Row, Text, Touchable } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useMoney';
 import { t } from '../../../i18n';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../../theme';
+
+/** Approximate widths in points: a character of a tender, and the Exact button. */
+const CHARACTER_WIDTH = 8;
+const EXACT_WIDTH = 56;
+const MAX_FONT_SCALE = 1.5;
 
 interface TenderButtonsProps {
   totalMinor: number;
@@ -26,6 +32,12 @@ export function TenderButtons({
 }: TenderButtonsProps): ReactNode {
   const styles = useStyles();
   const money = useMoney();
+  const { width, fontScale } = useWindowDimensions();
+  const tenders = suggestTenders(totalMinor, money.currency);
+  // Long amounts get fewer buttons, so that one row leaves the keypad its room.
+  const characterWidth = CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const buttonWidth = money.format(tenders.at(-1) ?? 0).length * characterWidth + spacing.md;
+  const tenderCount = Math.max(1, Math.floor((width - 2 * spacing.lg - EXACT_WIDTH) / buttonWidth));
 
   return (
     <Row gap="xs" align="stretch" style={styles.row}>
@@ -35,7 +47,7 @@ export function TenderButtons({
         onPress={onExact}
         style={styles.exact}
       />
-      {suggestTenders(totalMinor, money.currency).map((amountMinor) => {
+      {tenders.slice(0, tenderCount).map((amountMinor) => {
         const isSelected = amountMinor === tenderedMinor;
         const amount = money.format(amountMinor);
         return (
@@ -49,7 +61,7 @@ export function TenderButtons({
             <Text
               variant="captionStrong"
               color={isSelected ? 'primary' : 'text'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {amount}
             </Text>
