@@ -118,6 +118,8 @@ export const csv = {
     off: 'off',
     action_one: 'Import 1 product',
     action_other: 'Import {{count, number}} products',
+    leftOut_one: '1 rejected row will be left out.',
+    leftOut_other: '{{count, number}} rejected rows will be left out.',
     nothing: 'Nothing to import',
   },
   rejections: { title: 'Not imported', share: 'Share list' },

@@ -9,7 +9,7 @@ import {
 } from '@snaptill/domain';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
-import { Banner, Button, showErrorToast } from '../../../components/ui';
+import { Banner, Button, showErrorToast, Text } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { useCatalogValue } from '../../../hooks/useCatalog';
 import { useMoney } from '../../../hooks/useMoney';
@@ -102,16 +102,23 @@ export function PreviewStep({ file, choices }: PreviewStepProps): ReactNode {
       title={t('csv.importTitle')}
       isScrollable={false}
       footer={
-        <Button
-          label={
-            changeCount > 0
-              ? t('csv.preview.action', { count: changeCount })
-              : t('csv.preview.nothing')
-          }
-          isDisabled={changeCount === 0 || excessProductCount > 0}
-          isBusy={confirm.isBusy}
-          onPress={confirm.run}
-        />
+        <>
+          {rejected.length > 0 && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('csv.preview.leftOut', { count: rejected.length })}
+            </Text>
+          )}
+          <Button
+            label={
+              changeCount > 0
+                ? t('csv.preview.action', { count: changeCount })
+                : t('csv.preview.nothing')
+            }
+            isDisabled={changeCount === 0 || excessProductCount > 0}
+            isBusy={confirm.isBusy}
+            onPress={confirm.run}
+          />
+        </>
       }
     >
       <RowList header={header} rows={plan[group]} emptyText={t(`csv.preview.empty.${group}`)} />
