@@ -5,6 +5,9 @@ import path from 'node:path';
 
 import { runOnTestStack } from './runOnTestStack';
 
+/** Jest would use one worker on two cores, although most tests wait for the emulators. */
+const JEST_WORKER_COUNT = Math.max(2, os.availableParallelism() - 1);
+
 interface JestReport {
   numPassedTests: number;
   numFailedTests: number;
@@ -33,8 +36,9 @@ async function main(): Promise<void> {
 
   const hasPassed = await runOnTestStack(
     [
-      ['jest', '--json', `--outputFile=${jestPath}`],
+      // First, because the emulator is slower after Jest's hundreds of sellers.
       ['playwright', 'test', '--reporter=list,json'],
+      ['jest', `--maxWorkers=${JEST_WORKER_COUNT}`, '--json', `--outputFile=${jestPath}`],
     ],
     { needsPreview: true },
   );
