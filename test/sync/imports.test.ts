@@ -8,6 +8,8 @@ import {
   openDevice,
 } from './support/devices';
 
+import { waitUntil } from './support/waitUntil';
+
 afterEach(closeDevices);
 
 function buildChanges(count) {
@@ -43,4 +45,15 @@ it('changes the SKUs of more products than one transaction may check', async () 
   const products = await listServerProducts(device.uid);
   expect(products.filter(({ sku }) => sku.startsWith('NEW-'))).toHaveLength(25);
   expect(await listServerDocuments('skuReservations', device.uid)).toHaveLength(25);
+});
+
+it('receives a change that another device made during the upload', async () => {
+  const device = await openDevice();
+  const otherProduct = buildProduct({ ownerId: device.uid });
+
+  await device.catalog.saveProducts(buildChanges(25));
+  await seedProducts(getAdminFirestore(), [otherProduct]);
+  await waitUntil(() => device.getProduct(otherProduct.id));
+
+  expect(device.listProducts()).toHaveLength(26);
 });

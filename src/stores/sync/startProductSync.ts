@@ -5,6 +5,7 @@ import type { ProductPage } from '../../services/sync/SyncServer';
 import { buildMirrorFailedNotice } from './notices';
 import type { CatalogState } from './states';
 import { subscribeWhileOnline, type SyncContext } from './SyncContext';
+import { watchBulkUpload } from './watchBulkUpload';
 
 /** Keeps the mirror current and stored, and reports the first sync. Returns a restart function. */
 export function startProductSync(context: SyncContext, store: StoreApi<CatalogState>): () => void {
@@ -48,12 +49,22 @@ export function startProductSync(context: SyncContext, store: StoreApi<CatalogSt
     updateFirstSync({ status: 'failed' });
   }
 
-  return subscribeWhileOnline(
+  let isPaused = false;
+  const restart = subscribeWhileOnline(
     context,
     () => {
+      if (isPaused) return () => undefined;
       updateFirstSync({ status: 'loading' });
       return server.subscribeToProducts(mirror.cursor, receivePage, reportFailure);
     },
     reportFailure,
   );
+
+  // The listener would echo an import in small steps. Afterwards it catches up in full pages.
+  const stopWatching = watchBulkUpload(store, (isUploading) => {
+    isPaused = isUploading && mirror.isComplete;
+    restart();
+  });
+  context.onDispose(stopWatching);
+  return restart;
 }
