@@ -108,6 +108,7 @@ test('scanner', async ({ page, signIn, capture }) => {
   await installBarcodeDetector(page);
   const { products } = await signIn('demo');
   await getTab(page, 'Checkout').click();
+  await getButton(page, 'Add Baguette').waitFor();
   await pressButton(page, 'Scan barcodes');
   await capture('scan');
   await showBarcode(page, products.find((product) => product.barcode)!.barcode!);
@@ -133,6 +134,7 @@ test('card payment', async ({ page, signIn, capture, terminal, isSmall }) => {
   await terminal.setBehavior(terminalId, { payment: 'manual' });
   await fillCart(page, isSmall);
   await pressButton(page, 'Review');
+  await expect(getButton(page, 'Collect payment')).toBeEnabled();
   await capture('review');
   await startCardPayment(page);
   await capture('waiting');
