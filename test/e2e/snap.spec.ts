@@ -8,6 +8,7 @@ test('snaps a product after an ad, and shows its photo after a reload', async ({
   signIn,
 }) => {
   await signIn('empty', (seller) => setSnapsBalance(seller.uid, 2));
+  await expect(page.getByText('No products yet')).toBeVisible();
 
   await getButton(page, 'Snap').click();
   // The countdown follows the video's position, so this shows that the clip plays.

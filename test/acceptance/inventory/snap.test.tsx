@@ -26,7 +26,10 @@ async function launchWithBalance(snapsBalance, overrides = {}) {
   const photoBase64 = getPhotoBase64(uri);
   fakeCamera.setPicture({ uri });
   await recognizer.setPhotoSuggestion(photoBase64, HONEY);
-  return { shop, photoBase64, app: await launchApp(shop, overrides) };
+  const app = await launchApp(shop, overrides);
+  // Shown after the first sync, by when the listener that reports the balance is running too.
+  await screen.findByText('No products yet');
+  return { shop, photoBase64, app };
 }
 
 async function getServerBalance(shop) {
