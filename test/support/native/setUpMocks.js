@@ -34,3 +34,7 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+// A toast fades in from opacity 0, so `toBeVisible` would depend on the frame that a test reads.
+jest.mock('react-native-toast-message/lib/src/components/AnimatedContainer', () => ({
+  AnimatedContainer: ({ children }) => children,
+}));
