@@ -1,13 +1,15 @@
+import { MAX_CONCURRENT_EDIT_COUNT } from '../../src/services/sync/takeIndependentEdits';
 import { buildProduct } from '../support/buildProduct';
 import { getAdminFirestore } from '../support/emulator';
 import { seedProducts } from '../support/seedCatalog';
 import {
   closeDevices,
+  deleteServerProducts,
+  getServerProduct,
   listServerDocuments,
   listServerProducts,
   openDevice,
 } from './support/devices';
-
 import { waitUntil } from './support/waitUntil';
 
 afterEach(closeDevices);
@@ -56,4 +58,30 @@ it('receives a change that another device made during the upload', async () => {
   await waitUntil(() => device.getProduct(otherProduct.id));
 
   expect(device.listProducts()).toHaveLength(26);
+});
+
+it('sends a flushed product ahead of the rest of an offline import', async () => {
+  const device = await openDevice();
+  device.setConnected(false);
+  await device.catalog.saveProducts(buildChanges(2 * MAX_CONCURRENT_EDIT_COUNT));
+  const product = await device.addProduct();
+
+  device.setConnected(true);
+  await device.connection.flushProducts([product.id]);
+  const { pendingCount } = device.connection;
+  device.setConnected(false);
+
+  expect(await getServerProduct(product.id)).toEqual(product);
+  expect(pendingCount).toBeGreaterThanOrEqual(MAX_CONCURRENT_EDIT_COUNT);
+  await deleteServerProducts(device.uid);
+});
+
+it('rejects the flush of an edited product while offline', async () => {
+  const device = await openDevice();
+  device.setConnected(false);
+  const product = await device.addProduct();
+
+  await expect(device.connection.flushProducts([product.id])).rejects.toMatchObject({
+    code: 'offline',
+  });
 });

@@ -1,6 +1,8 @@
 import { AppError, getErrorCode } from '../AppError';
+import { createTaskQueue } from './createTaskQueue';
 import type { OutboxEntry, ProductEdit, SaleEntry } from './outboxEntry';
 import { RetryTimer } from './RetryTimer';
+import { selectRequiredEntries } from './selectRequiredEntries';
 import { sendCashSale, type SaleSenderDependencies } from './sendCashSale';
 import type { EditOutcome } from './SyncServer';
 import { takeIndependentEdits } from './takeIndependentEdits';
@@ -15,6 +17,8 @@ export interface ReplayerDependencies extends SaleSenderDependencies {
 /** Sends the outbox in order. A sale that fails is deferred, so that it blocks nothing behind it. */
 export class OutboxReplayer {
   private readonly retryTimer = new RetryTimer(() => this.retryNow());
+  /** Serializes the steps of a run and those of `flushProducts`. */
+  private readonly enqueue = createTaskQueue();
   private readonly refusedSaleIds = new Set<string>();
   private readonly deferredSaleIds = new Set<string>();
   /** Set when a sale's request got no response: each further sale would wait for a timeout too. */
@@ -42,6 +46,21 @@ export class OutboxReplayer {
     do await this.run();
     while (this.getNextEntry());
     if (this.areSalesDeferred) throw new AppError('offline', 'a cash sale could not be sent');
+  }
+
+  /** Sends the edits of `productIds` ahead of unrelated entries. Resolves once none is left. */
+  async flushProducts(productIds: readonly string[]): Promise<void> {
+    const { mirror, outbox } = this.dependencies.catalog;
+    const requestedIds = new Set(productIds);
+    const hasPendingEdit = (productId: string): boolean =>
+      outbox.getProductEntries(productId).some(({ kind }) => kind !== 'sale');
+    if (!productIds.some(hasPendingEdit)) return;
+
+    await this.enqueue(async () => {
+      while (productIds.some(hasPendingEdit)) {
+        await this.sendNext(selectRequiredEntries(this.getSendableEntries(), requestedIds, mirror));
+      }
+    });
   }
 
   stop(): void {
@@ -73,13 +92,20 @@ export class OutboxReplayer {
   }
 
   private async sendAll(): Promise<void> {
-    for (let entry = this.getNextEntry(); entry; entry = this.getNextEntry()) {
-      if (this.isStopped || !this.dependencies.isOnline()) {
-        throw new AppError('offline', 'the outbox cannot be sent while offline');
-      }
-      if (entry.kind === 'sale') await this.sendSale(entry);
-      else await this.sendEdits();
+    while (this.getNextEntry()) {
+      await this.enqueue(() => this.sendNext([...this.getSendableEntries()]));
     }
+  }
+
+  /** Sends the first of `entries`: one sale, or an edit with the independent edits after it. */
+  private async sendNext(entries: readonly OutboxEntry[]): Promise<void> {
+    const { catalog, isOnline } = this.dependencies;
+    if (this.isStopped || !isOnline()) {
+      throw new AppError('offline', 'the outbox cannot be sent while offline');
+    }
+    const [firstEntry] = entries;
+    if (firstEntry?.kind === 'sale') await this.sendSale(firstEntry);
+    else if (firstEntry) await this.sendEdits(takeIndependentEdits(entries, catalog.mirror));
   }
 
   private *getSendableEntries(): Generator<OutboxEntry, undefined> {
@@ -93,9 +119,8 @@ export class OutboxReplayer {
     return this.getSendableEntries().next().value;
   }
 
-  private async sendEdits(): Promise<void> {
+  private async sendEdits(edits: readonly ProductEdit[]): Promise<void> {
     const { catalog, server, onEditsRejected } = this.dependencies;
-    const edits: ProductEdit[] = takeIndependentEdits(this.getSendableEntries(), catalog.mirror);
     const outcomes = await server.replayEdits(edits);
     if (this.isStopped) return;
 

@@ -12,7 +12,7 @@ export interface ImportProgress extends ImportJob {
   /** `paused` waits for `resume` after `error`. `stopped` ended with steps left. */
   status: 'running' | 'paused' | 'finished' | 'stopped';
   error?: unknown;
-  /** True from `stop` until the page in hand is done. */
+  /** True from `stop` until the current page is saved. */
   isStopRequested?: boolean;
   createdCount: number;
   updatedCount: number;
@@ -25,7 +25,7 @@ export interface ProductImportState {
   /** Resolves once the import is stored. It then runs by itself, and again after a restart. */
   start(fileName: string, plan: ImportPlan): Promise<void>;
   resume(): void;
-  /** Ends the import after the page in hand. What is saved stays. */
+  /** Ends the import after the current page. What is saved stays. */
   stop(): void;
   /** Forgets an import that has ended. */
   dismiss(): void;

@@ -48,8 +48,8 @@ export async function runImportJob(
     await journal.writePage(pageIndex, outcome);
     hasSavedPage = true;
 
-    // A card payment waits for the outbox, so online it holds one page at a time. Offline, the
-    // flush rejects, and the outbox keeps every page until the connection is back.
+    // Online, the outbox holds one page at a time, so that a cash sale does not queue behind the
+    // whole import. Offline, the flush rejects, and the outbox keeps every page.
     const { flushOutbox } = session.connection.getState();
     await flushOutbox().catch(() => undefined);
     onPageDone(outcome);

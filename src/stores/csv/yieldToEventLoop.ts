@@ -1,4 +1,4 @@
-/** Lets touches and rendering have their turn. */
+/** Resolves in a later task, after pending touch events and renders. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -49,6 +49,7 @@ export function createConnection(scope: SessionScope, catalog: LocalCatalog): Co
       if (!get().isOnline) throw new AppError('offline', 'this action requires a connection');
     },
     flushOutbox: () => replayer.flush(),
+    flushProducts: (productIds) => replayer.flushProducts(productIds),
   }));
 
   catalog.subscribe(({ hasOutboxChanged }) => {

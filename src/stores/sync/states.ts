@@ -20,6 +20,8 @@ export interface ConnectionState {
   assertOnline(): void;
   /** Resolves once the outbox is empty, refused cash sales aside. Rejects with `offline`. */
   flushOutbox(): Promise<void>;
+  /** Like `flushOutbox`, for the edits of `productIds` only, which go ahead of unrelated entries. */
+  flushProducts(productIds: readonly string[]): Promise<void>;
 }
 
 export interface ProfileState {
