@@ -7,7 +7,7 @@ import {
   type Auth,
 } from 'firebase/auth';
 import { createElement } from 'react';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { App } from '../../src/App';
 import { createDevice } from '../../src/services/device/createDevice';
@@ -25,6 +25,14 @@ const PREVIEW_STYLE = `
   @media (min-width: 600px) {
     body { background: #0f172a; max-width: 420px; margin: 0 auto; transform: translateZ(0); }
   }`;
+
+/** The app and BottomSheetTextInput call these, and react-native-web has only their predecessors. */
+function addMissingNativeApis(): void {
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  Object.assign(AccessibilityInfo, {
+    announceForAccessibilityWithOptions: AccessibilityInfo.announceForAccessibility,
+  });
+}
 
 async function explainBrowserSettings(): Promise<void> {
   window.alert('On a phone this opens Settings. Here, allow the camera in the site settings.');
@@ -44,8 +52,7 @@ export async function startInBrowser(): Promise<void> {
   if (maybeCompleteAuthSession().type === 'success') return;
 
   document.head.insertAdjacentHTML('beforeend', `<style>${PREVIEW_STYLE}</style>`);
-  // BottomSheetTextInput calls this, and react-native-web has only its predecessor.
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  addMissingNativeApis();
 
   const services = createDevServices(findStack(location.host), {
     persistence: browserLocalPersistence,
