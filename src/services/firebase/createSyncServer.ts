@@ -3,10 +3,11 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { getErrorCode } from '../AppError';
 import type { SyncServer } from '../sync/SyncServer';
 import type { FirebaseClient } from './FirebaseClient';
-import { countProducts, fetchProducts, subscribeToProducts } from './productReads';
+import { countProducts, fetchProducts } from './productReads';
 import { subscribeToProfile, subscribeToScanAdThreshold, updateProfile } from './profileDocuments';
 import { replayEdits } from './replayEdits';
 import { runFirestoreRequest } from './runFirestoreRequest';
+import { subscribeToProducts } from './subscribeToProducts';
 import { saveTax, subscribeToTaxes } from './taxDocuments';
 
 /** `onUnreachable` is called after each request that fails with `offline`. */
