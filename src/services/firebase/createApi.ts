@@ -3,6 +3,7 @@ import { FunctionsError, httpsCallable } from 'firebase/functions';
 
 import { AppError, type ErrorCode } from '../AppError';
 import type { Api } from './Api';
+import { assertSignedIn } from './assertSignedIn';
 import type { FirebaseClient } from './FirebaseClient';
 
 /** Added to a function's own timeout, for its cold start and the network. */
@@ -27,10 +28,18 @@ function getCallErrorCode(error: unknown): ErrorCode {
   }
 }
 
-/** `onUnreachable` is called after each call that fails with `offline`. */
-export function createApi({ functions }: FirebaseClient, onUnreachable?: () => void): Api {
+/** Calls functions as `uid`. `onUnreachable` is called after each call that fails with `offline`. */
+export function createApi(
+  { auth, functions }: FirebaseClient,
+  uid: string,
+  onUnreachable?: () => void,
+): Api {
   return {
     async call(name, request) {
+      // The SDK sends the current user's token, so a retry could run in the next seller's account.
+      await auth.authStateReady();
+      assertSignedIn(auth, uid);
+
       const { response, timeoutSeconds } = endpoints[name];
       const timeout = (timeoutSeconds + TIMEOUT_MARGIN_SECONDS) * 1000;
       try {

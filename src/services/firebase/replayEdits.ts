@@ -8,12 +8,13 @@ import {
   type Transaction,
 } from 'firebase/firestore';
 
-import { AppError, getErrorCode } from '../AppError';
+import { getErrorCode } from '../AppError';
 import { applyEdit } from '../sync/applyEntries';
 import type { ProductEdit } from '../sync/outboxEntry';
 import { getLiveProduct, type ProductRecord } from '../sync/productRecord';
 import { splitIntoBatches } from '../sync/splitIntoBatches';
 import type { EditOutcome } from '../sync/SyncServer';
+import { assertSignedIn } from './assertSignedIn';
 import type { FirebaseClient } from './FirebaseClient';
 import { parseProductRecord } from './productReads';
 import { prepareReservation, prepareReservationMove, type DeferredWrite } from './reservations';
@@ -131,8 +132,6 @@ export async function replayEdits(
   const batches = splitIntoBatches(edits, MAX_RULE_ACCESS_COUNT, getMaxRuleAccessCount);
   const outcomes = await Promise.all(batches.map((batch) => replayBatch(firestore, batch)));
   // A refusal that an expired sign-in caused must not discard the edit.
-  if (auth.currentUser?.uid !== uid) {
-    throw new AppError('unauthenticated', `uid ${uid} is no longer signed in`);
-  }
+  assertSignedIn(auth, uid);
   return outcomes.flat();
 }

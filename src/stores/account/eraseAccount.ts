@@ -7,7 +7,7 @@ import { getSignedInUid, signOut } from '../../services/signIn/authentication';
 export async function eraseAccount(services: AppServices, uid: string): Promise<void> {
   // An earlier run may have deleted the sign-in record, which also ends the Firebase session.
   if ((await getSignedInUid(services)) === uid) {
-    await createApi(services.firebase).call('deleteAccount', {});
+    await createApi(services.firebase, uid).call('deleteAccount', {});
   }
   await createSellerStorage(services.storage, uid).clear();
   await services.photos.deleteAllPhotos(uid);

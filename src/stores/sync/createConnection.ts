@@ -31,7 +31,7 @@ export function createConnection(scope: SessionScope, catalog: LocalCatalog): Co
     },
   );
   const server = createSyncServer(firebase, scope.uid, () => monitor.handleRequestFailure());
-  const api = createApi(firebase, () => monitor.handleRequestFailure());
+  const api = createApi(firebase, scope.uid, () => monitor.handleRequestFailure());
 
   const replayer: OutboxReplayer = new OutboxReplayer({
     catalog,

@@ -24,14 +24,14 @@ export type ProfileData = Pick<ProfileState, 'profile' | 'scanAdThreshold'>;
 
 /** Reads the mirrored profile. Without one, it gets the profile from the server, creating it. */
 export async function loadProfileData(
-  { services }: SessionScope,
+  { uid, services }: SessionScope,
   sellerStorage: SellerStorage,
 ): Promise<ProfileData> {
   const settings = await sellerStorage.read(SETTINGS_KEY, remoteSettingsSchema);
   let profile = await sellerStorage.read(PROFILE_KEY, profileSchema);
   if (!profile) {
     const currency = services.device.regionCurrency;
-    profile = await createApi(services.firebase).call('createProfile', { currency });
+    profile = await createApi(services.firebase, uid).call('createProfile', { currency });
     await cacheValue(sellerStorage, PROFILE_KEY, profile);
   }
   return { profile, scanAdThreshold: settings?.scanAdThreshold ?? DEFAULT_SCAN_AD_THRESHOLD };
