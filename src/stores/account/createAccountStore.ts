@@ -47,6 +47,7 @@ export function createAccountStore(
   async function openSession(uid: string): Promise<void> {
     if (scope?.uid === uid) return;
     closeSession();
+    if (store.getState().phase.name === 'signedIn') setPhase({ name: 'restoring' });
     const openingScope = createDisposableScope({ uid, services, notify });
     scope = openingScope;
     try {
@@ -64,14 +65,35 @@ export function createAccountStore(
     firebaseUid = uid;
     const { phase } = store.getState();
     if (phase.name === 'deleting') return;
-    // A stale or missing hint only delays the next launch until Firebase reports the uid.
-    storage.setItem(SIGNED_IN_UID_KEY, uid ?? '').catch(() => undefined);
     if (uid) {
+      // Without the stored uid, the next launch only waits until Firebase reports it.
+      storage.setItem(SIGNED_IN_UID_KEY, uid).catch(() => undefined);
       void openSession(uid);
-    } else if (phase.name !== 'signingIn') {
-      closeSession();
-      setPhase({ name: 'signedOut' });
+      return;
     }
+    // A removal also succeeds on a full device, where a write would leave the last seller's uid.
+    storage.removeItem(SIGNED_IN_UID_KEY).catch(() => undefined);
+    if (phase.name === 'signingIn') return;
+    closeSession();
+    setPhase({ name: 'signedOut' });
+  }
+
+  async function resumeAfterRefusal(uid: string, refusal: unknown): Promise<void> {
+    try {
+      await storage.removeItem(DELETING_UID_KEY);
+    } catch (cause) {
+      const error = new AppError('storage_failed', `could not remove ${DELETING_UID_KEY}`, {
+        cause,
+      });
+      setPhase({ name: 'deleting', uid, error });
+      return;
+    }
+    await openSession(uid);
+    notify({
+      tone: 'error',
+      title: t('profile.deletion.refused'),
+      detail: getErrorMessage(refusal),
+    });
   }
 
   async function finishDeletion(uid: string): Promise<void> {
@@ -83,17 +105,8 @@ export function createAccountStore(
       setPhase({ name: 'signedOut' });
       notify({ tone: 'success', title: t('profile.deletion.done') });
     } catch (error) {
-      if (getErrorCode(error) !== 'payment_unresolved') {
-        setPhase({ name: 'deleting', uid, error });
-        return;
-      }
-      await storage.removeItem(DELETING_UID_KEY);
-      await openSession(uid);
-      notify({
-        tone: 'error',
-        title: t('profile.deletion.refused'),
-        detail: getErrorMessage(error),
-      });
+      if (getErrorCode(error) === 'payment_unresolved') await resumeAfterRefusal(uid, error);
+      else setPhase({ name: 'deleting', uid, error });
     }
   }
 
@@ -126,10 +139,14 @@ export function createAccountStore(
     },
 
     async signIn() {
+      const { phase } = store.getState();
+      // After a failure to load the profile, Firebase is still signed in, even to a deleted account.
+      const isDeleted =
+        phase.name === 'signedOut' && getErrorCode(phase.error) === 'account_deleted';
+      const reusableUid = isDeleted ? undefined : firebaseUid;
       setPhase({ name: 'signingIn' });
       try {
-        // After a failure to load the profile, Firebase is still signed in.
-        await openSession(firebaseUid ?? (await signIn(services)));
+        await openSession(reusableUid ?? (await signIn(services)));
       } catch (error) {
         setPhase({ name: 'signedOut', error });
       }
