@@ -58,6 +58,14 @@ it.each([
   ['2000.00', 'JPY', 'ja-JP', 2000],
   ['2.755', 'OMR', 'en-US', 2755],
   ['$5', 'CAD', 'en-US', 500],
+  ['$.50', 'USD', 'en-US', 50],
+  ['Rs.50', 'LKR', 'en-LK', 5000],
+  ['Rs. 1,250.00', 'PKR', 'en-PK', 125000],
+  ['S/.50', 'PEN', 'es-PE', 5000],
+  ['Rp.15.000', 'IDR', 'id-ID', 1500000],
+  ['50 kr.', 'SEK', 'sv-SE', 5000],
+  ['1.200,- €', 'EUR', 'en-GB', 120000],
+  ['12.–', 'CHF', 'de-CH', 1200],
 ])('reads %j in %s and %s as %i', (text, currency, locale, amountMinor) => {
   expect(parseAmount(text, currency, locale)).toEqual({ ok: true, amountMinor });
 });

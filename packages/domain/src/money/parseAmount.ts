@@ -16,6 +16,10 @@ export type ParsedAmount =
 
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 const CURRENCY_SIGN = /[$¢£¤¥\u20a0-\u20c0]/;
+/** A symbol that people also write with a full stop: "Rs.50" is 50, whereas "$.50" is 0.50. */
+const ABBREVIATION = /[^$£€.]$/;
+/** The dash of "12,-", which stands for no minor units. */
+const ZERO_FRACTION_DASH = /(\d[.,])[-–—]+$/;
 
 function normalizeText(text: string): string {
   return normalizeDigits(text)
@@ -33,6 +37,7 @@ const getCurrencySymbols = memoize((currency: string, locale: string): string[] 
   return [currency, getCurrency(currency).symbol, ...formattedSymbols]
     .flatMap((symbol) => [symbol, symbol.normalize('NFKC')])
     .map(normalizeText)
+    .flatMap((symbol) => (ABBREVIATION.test(symbol) ? [symbol, `${symbol}.`] : [symbol]))
     .sort((first, second) => second.length - first.length);
 });
 
@@ -49,7 +54,9 @@ export function parseAmount(text: string, currency: string, locale: string): Par
   const normalized = normalizeText(text);
   if (/^[-−].*\d/.test(normalized)) return { ok: false, reason: 'negative' };
 
-  const numberText = removeCurrencySymbol(normalized, currency, locale);
+  const numberText = removeCurrencySymbol(normalized, currency, locale)
+    .trim()
+    .replace(ZERO_FRACTION_DASH, (_text, integerEnd: string) => `${integerEnd}00`);
   if (CURRENCY_SIGN.test(numberText)) return { ok: false, reason: 'other_currency' };
 
   const { exponent } = getCurrency(currency);
