@@ -82,6 +82,9 @@ export const STORE_HEADER_PATTERNS = [/\[(.+)\]/, /^(?:current quantity|enabled)
 /** Notes in parentheses that leave a header's meaning alone, unlike "(excl. VAT)" or "(cents)". */
 export const NEUTRAL_NOTE_PATTERN = /^(\W*|inc.*|gross|y(es)?\/no?|optional|required|units|pcs)$/i;
 
+/** The currency that ends a price header such as "Price (USD)", "Price_USD" or "Price £". */
+export const HEADER_CURRENCY_PATTERN = /(?:[\s_(]([A-Z]{3})|[\s_(]([$£€¥]))\)?\W*$/;
+
 /** A yes/no column for one tax, such as `Tax - VAT (20%)`: its name and its rate. */
 export const TAX_HEADER_PATTERN = /^tax[\s_:–-]+["“]?(.+?)["”]?[\s_]*[(（]([\d.,]+)\s*%[)）]$/i;
 

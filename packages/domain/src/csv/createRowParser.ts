@@ -3,7 +3,12 @@ import type { CatalogRow } from './CatalogRow';
 import { ARCHIVED_HEADER_PATTERN, TRACKER_HEADER_PATTERN, type CatalogField } from './columnNames';
 import { convertHtmlToText } from './convertHtmlToText';
 import { createSeparatorGetters, type DecimalSeparator, type GetSeparator } from './numberFormat';
-import { createCountParser, createPriceParser, parseTaxRate } from './parseNumberCells';
+import {
+  createCountParser,
+  createPriceParser,
+  namesOtherCurrency,
+  parseTaxRate,
+} from './parseNumberCells';
 import {
   checkLength,
   getCell,
@@ -66,8 +71,18 @@ export function createRowParser(
     };
   }
 
-  const createPriceReader = (field: CatalogField) =>
-    createNumberReader(field, (getSeparator) => createPriceParser(currency, locale, getSeparator));
+  function createPriceReader(field: CatalogField): (record: string[]) => number | undefined {
+    const header = getHeader(fields[field]);
+    const refusePrice = (): never => {
+      throw new RowRefusal(reasons.otherColumnCurrency(header, currency));
+    };
+    return createNumberReader(field, (getSeparator) =>
+      namesOtherCurrency(header, currency, locale)
+        ? refusePrice
+        : createPriceParser(currency, locale, getSeparator),
+    );
+  }
+
   const createCountReader = (field: CatalogField, label: string) =>
     createNumberReader(field, (getSeparator) => createCountParser(label, getSeparator));
   const readPrice = createPriceReader('price');

@@ -113,6 +113,15 @@ describe('a problem row', () => {
     ]);
   });
 
+  it.each(['Price (USD)', 'price_GBP', 'Price ($)', 'Price £'])(
+    'has a price under %j, which is another currency',
+    (header) => {
+      expect(parse(`Name,${header}\nTea,2`).errors).toMatchObject([
+        { rowNumber: 2, reason: expect.stringMatching(/column .* is not in EUR/) },
+      ]);
+    },
+  );
+
   it('has the row number that a spreadsheet shows', () => {
     const { errors } = parse('My shop\n\nName,Price,Description\nTea,2,"two\nlines"\n\nJam,,');
 

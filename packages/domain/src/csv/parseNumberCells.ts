@@ -1,9 +1,10 @@
 import { MAX_PRICE_MINOR, MAX_STOCK } from '../limits';
-import { getCurrency } from '../money/currencies';
+import { getCurrency, isSupportedCurrency } from '../money/currencies';
 import { formatAmount, formatPlainAmount } from '../money/formatAmount';
 import { parsePrice, type AmountErrorReason } from '../money/parseAmount';
 import { parseDecimal } from '../money/parseDecimal';
 import { parseRate } from '../tax/parseRate';
+import { HEADER_CURRENCY_PATTERN } from './columnNames';
 import { disambiguateNumber, type GetSeparator } from './numberFormat';
 import { reasons, RowRefusal } from './reasons';
 import { EMPTY_MARKER } from './spreadsheetText';
@@ -33,6 +34,13 @@ function describePriceError(
     default:
       return reasons.notANumber('price', text, example);
   }
+}
+
+/** Returns true if the price column under `header` is labelled with another currency. */
+export function namesOtherCurrency(header: string, currency: string, locale: string): boolean {
+  const [, code, sign] = HEADER_CURRENCY_PATTERN.exec(header) ?? [];
+  if (code) return isSupportedCurrency(code) && code !== currency;
+  return sign !== undefined && !parsePrice(`${sign}1`, currency, locale).ok;
 }
 
 /** Returns a function that reads a cell of one price column in minor units, or throws `RowRefusal`. */

@@ -46,6 +46,8 @@ export const reasons = {
     `The price ${quote(text)} has too many decimals for ${currency}. Write it like ${example}.`,
   otherCurrency: (text: string, currency: string) =>
     `The price ${quote(text)} is not in ${currency}. Convert it, or change your currency in Profile.`,
+  otherColumnCurrency: (header: string, currency: string) =>
+    `The column ${quote(header)} is not in ${currency}. Convert its prices and rename it “Price”, or change your currency in Profile.`,
   fractionalCount: (label: string, text: string) =>
     `The ${label} ${quote(text)} is a fraction. Round it to a whole number.`,
   ambiguousNumber: (label: string, text: string) =>
