@@ -6,8 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { Banner, Button, Card, PickerField, showErrorToast } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useIsOnline, useSession } from '../../../hooks/useSession';
+import { useIsOnline, useSession, useSessionStore } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
+import { countSalesInRange } from '../../../stores/csv/countSalesInRange';
 import { EXPORT_PERIODS, getPeriodRange } from '../../../stores/csv/exportPeriods';
 import { shareSales } from '../../../stores/csv/shareExports';
 import { OfflineBanner } from '../../shared/OfflineBanner';
@@ -30,6 +31,9 @@ export function SalesExportCard(): ReactNode {
   const [range, setRange] = useState(() => getPeriodRange('thisMonth', device.getTime()));
   const { fromLocalDate, toLocalDate } = range;
   const isReversed = fromLocalDate > toLocalDate;
+  const unsyncedCount = useSessionStore('cashSales', ({ unsyncedSales }) =>
+    countSalesInRange(unsyncedSales, range),
+  );
   /** The range that the last export found no sales in. */
   const [emptyRange, setEmptyRange] = useState<typeof range>();
 
@@ -85,6 +89,13 @@ export function SalesExportCard(): ReactNode {
           tone="primary"
           title={t('csv.export.noSales')}
           message={t('csv.export.noSalesHint')}
+        />
+      )}
+      {isOnline && unsyncedCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t('csv.export.unsynced', { count: unsyncedCount })}
+          message={t('csv.export.unsyncedHint')}
         />
       )}
       <OfflineBanner message={t('csv.export.offline')} />
