@@ -16,8 +16,12 @@ import {
 } from '../../../functions/src/account/deleteAccount';
 import { createFunctions } from '../../../functions/src/createFunctions';
 import { redeemPurchase } from '../../../functions/src/purchases/redeemPurchase';
+import { assignTerminal, createSaleContext, saleHandlers } from '../../../functions/src/sales';
 import { getScanRef, SCAN_EXPIRY_MS, startScan } from '../../../functions/src/snaps/scans';
 import { createStoresClient } from '../../fakes/stores/client';
+import { createFakeTerminalClient } from '../../fakes/terminal';
+import { buildOrder } from '../sales/support/createShop';
+import { interruptAt, InterruptionError } from '../sales/support/interruptions';
 
 // The schedule covers every seller, so it runs in a project that other tests do not use.
 const app = initializeApp({ projectId: 'demo-schedule' }, 'schedule');
@@ -51,6 +55,56 @@ it('refunds an expired scan', async () => {
   await runSchedule();
 
   expect((await db.doc(`profiles/${uid}`).get()).get('snapsBalance')).toBe(10);
+});
+
+describe('after a function ended with a terminal request in flight', () => {
+  const LINE = { nameSnapshot: 'Tea', unitPriceMinor: 1200, qty: 1, taxSnapshot: [] };
+  const context = createSaleContext(dependencies);
+  let interruptedContext;
+  let payment;
+
+  beforeEach(async () => {
+    const terminalId = `terminal-${uid}`;
+    await assignTerminal(db, { terminalId, ownerId: uid, label: 'Counter' });
+    await createFakeTerminalClient(currentStack.urls.fakeTerminal).setBehavior(terminalId, {
+      payment: 'approve',
+      reversal: 'approve',
+    });
+    await saleHandlers.pairTerminal(context, uid, { terminalId });
+    const interruption = interruptAt('after_send', devServices.getTerminal());
+    interruptedContext = createSaleContext({ ...dependencies, ...interruption });
+    payment = { ...buildOrder([LINE]), attemptId: randomUUID() };
+  });
+
+  it('marks an approved sale as paid', async () => {
+    await expect(saleHandlers.collectPayment(interruptedContext, uid, payment)).rejects.toThrow(
+      InterruptionError,
+    );
+
+    await runSchedule();
+
+    expect((await db.doc(`transactions/${payment.transactionId}`).get()).get('status')).toBe(
+      'paid',
+    );
+  });
+
+  it('completes an approved refund', async () => {
+    await saleHandlers.collectPayment(context, uid, payment);
+    const refund = {
+      transactionId: payment.transactionId,
+      refundId: randomUUID(),
+      selections: [{ lineIndex: 0, qty: 1 }],
+      restock: false,
+      utcOffsetMinutes: 0,
+    };
+    await expect(saleHandlers.refundSale(interruptedContext, uid, refund)).rejects.toThrow(
+      InterruptionError,
+    );
+
+    await runSchedule();
+
+    expect((await db.doc(`refunds/${refund.refundId}`).get()).get('status')).toBe('completed');
+  });
 });
 
 it('consumes a purchase whose consume call failed', async () => {
