@@ -38,6 +38,28 @@ it('stops a payment that is stored but not yet sent', async () => {
   expect(await listOperations()).toEqual([]);
 });
 
+it('aborts a Retry that starts while it queries the earlier attempt', async () => {
+  const { shop, order, ...sale } = await setUpSale({ payment: 'silent' });
+  await sale.collectUntilTimeout();
+  await sale.setBehavior({ payment: 'manual' });
+  let retry;
+  const racingTerminal = {
+    ...shop.adapter,
+    async queryOutcome(request) {
+      if (!retry) {
+        retry = sale.collect();
+        await sale.waitUntilPending();
+      }
+      return shop.adapter.queryOutcome(request);
+    },
+  };
+
+  const result = await shop.call('cancelPayment', order, { getTerminal: () => racingTerminal });
+
+  expect(result).toMatchObject({ status: 'cancelled', hasUnresolvedAttempt: false });
+  await retry;
+});
+
 it('goes through while the outcome is unknown', async () => {
   const { cancel, collectUntilTimeout } = await setUpSale({ payment: 'silent' });
   await collectUntilTimeout();

@@ -13,9 +13,13 @@ export async function cancelPayment(
 ): Promise<Transaction> {
   const sale = await loadSaleOrDraft(context, uid, order);
   const resolvedSale = await resolveSale(context, sale, { isCancelling: true });
-  return updateSale(context.db, resolvedSale, (current) =>
+  const finalSale = await updateSale(context.db, resolvedSale, (current) =>
     canTransition(current.status, 'cancelled')
       ? { ...current, status: 'cancelled', declineReason: undefined }
       : current,
   );
+  // A concurrent `collectPayment` started an attempt, which would keep the terminal asking for a card.
+  return finalSale.attempts.length > sale.attempts.length
+    ? resolveSale(context, finalSale)
+    : finalSale;
 }
