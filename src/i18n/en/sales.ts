@@ -213,6 +213,7 @@ export const sales = {
     interruptedMessage:
       "We don't know yet whether the refund went through. Trying again is safe: it won't be made twice.",
     tryAgain: 'Try again',
+    discard: "Discard if it didn't go through",
     backToReceipt: 'Back to receipt',
     completedToast: '{{amount}} refunded',
     failedToast: 'The refund of {{amount}} failed',

@@ -102,3 +102,31 @@ it('syncs an unsynced cash sale before refunding it', async () => {
 
   expect(getPhase()).toBe('completed');
 });
+
+describe('discarding an interrupted refund', () => {
+  beforeEach(async () => {
+    context.api.call.mockRejectedValueOnce(LOST_RESPONSE);
+    await startRefund();
+  });
+
+  it('removes one that the server never received', async () => {
+    context.api.call.mockRejectedValue(new AppError('not_found', 'no refund'));
+
+    await store.getState().discardRefund(sale.id);
+
+    expect(store.getState().flows[sale.id]).toBeUndefined();
+  });
+
+  it('shows one that the server has completed', async () => {
+    await store.getState().discardRefund(sale.id);
+
+    expect(getPhase()).toBe('completed');
+  });
+
+  it('keeps it while the server is unreachable', async () => {
+    context.api.call.mockRejectedValue(LOST_RESPONSE);
+
+    await expect(store.getState().discardRefund(sale.id)).rejects.toBe(LOST_RESPONSE);
+    expect(getPhase()).toBe('interrupted');
+  });
+});

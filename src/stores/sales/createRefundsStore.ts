@@ -7,6 +7,7 @@ import {
 } from '@snaptill/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getErrorCode } from '../../services/AppError';
 import { getUtcOffsetMinutes } from '../../services/device/getUtcOffsetMinutes';
 import type { Unsubscribe } from '../../services/sales/subscribeToDocuments';
 import { buildRefundNotice } from './buildRefundNotice';
@@ -20,6 +21,8 @@ export interface RefundsState {
   startRefund(sale: Transaction, selections: RefundSelection[], restock: boolean): Promise<void>;
   /** Sends an interrupted flow's request again, with the same `refundId`. */
   resendRefund(transactionId: string): Promise<void>;
+  /** Removes an interrupted flow that the server has no record of, and else shows its refund. */
+  discardRefund(transactionId: string): Promise<void>;
   /** Removes the sale's flow if it has settled. */
   dismissRefund(transactionId: string): void;
   /**
@@ -42,6 +45,7 @@ export function createRefundsStore(
     flows: {},
     startRefund,
     resendRefund,
+    discardRefund,
     dismissRefund,
     watchRefund(transactionId) {
       watchedSaleIds.add(transactionId);
@@ -65,6 +69,11 @@ export function createRefundsStore(
     if (flow && isRefundSettled(flow)) setFlow(transactionId, undefined);
   }
 
+  function unsubscribeFromRefund(transactionId: string): void {
+    unsubscribersBySaleId.get(transactionId)?.();
+    unsubscribersBySaleId.delete(transactionId);
+  }
+
   function notifyOutcome(flow: RefundFlow): void {
     const amount = formatAmount(flow.totalMinor, flow.sale.currency, device.locale);
     context.notify(buildRefundNotice(getRefundPhase(flow) === 'completed', amount));
@@ -79,8 +88,7 @@ export function createRefundsStore(
     setFlow(transactionId, flow);
     if (!isRefundSettled(flow)) return;
 
-    unsubscribersBySaleId.get(transactionId)?.();
-    unsubscribersBySaleId.delete(transactionId);
+    unsubscribeFromRefund(transactionId);
     if (flow.refund) onSettled(flow.sale, flow.refund);
     if (watchedSaleIds.has(transactionId)) return;
     notifyOutcome(flow);
@@ -135,6 +143,24 @@ export function createRefundsStore(
     connection.getState().assertOnline();
     updateFlow(flow.request, { isSending: true, error: undefined });
     await sendRequest(flow.request);
+  }
+
+  async function discardRefund(transactionId: string): Promise<void> {
+    const flow = getFlow(transactionId);
+    if (!flow || getRefundPhase(flow) !== 'interrupted') return;
+    connection.getState().assertOnline();
+    const { request } = flow;
+    try {
+      updateFlow(request, {
+        refund: await api.call('checkRefund', { refundId: request.refundId }),
+      });
+    } catch (error) {
+      if (getErrorCode(error) !== 'not_found') throw error;
+      // The request was sent again, or its refund appeared, during the check.
+      if (getFlow(transactionId) !== flow) return;
+      unsubscribeFromRefund(transactionId);
+      setFlow(transactionId, undefined);
+    }
   }
 
   return store;

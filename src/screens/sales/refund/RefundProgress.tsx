@@ -56,9 +56,10 @@ interface RefundProgressProps {
 /** The Refund screen after the seller has confirmed. */
 export function RefundProgress({ sale, flow }: RefundProgressProps): ReactNode {
   const navigation = useAppNavigation();
-  const { resendRefund, dismissRefund } = useSession().refunds.getState();
+  const { resendRefund, discardRefund, dismissRefund } = useSession().refunds.getState();
   const money = useMoney(sale.currency);
   const resend = useAction(() => resendRefund(sale.id), showErrorToast);
+  const discard = useAction(() => discardRefund(sale.id), showErrorToast);
   const phase = getRefundPhase(flow);
   const title = t(`sales.refund.${phase}Title`);
   const { refund } = flow;
@@ -80,6 +81,15 @@ export function RefundProgress({ sale, flow }: RefundProgressProps): ReactNode {
           variant="secondary"
           onPress={navigation.goBack}
         />
+        {phase === 'interrupted' && (
+          <Button
+            label={t('sales.refund.discard')}
+            variant="ghost"
+            size="small"
+            isBusy={discard.isBusy}
+            onPress={discard.run}
+          />
+        )}
       </>
     );
 
