@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
 import { Button, EmptyState, showToast } from '../../components/ui';
@@ -22,6 +23,18 @@ function showCancelledToast(isQueued: boolean): void {
   });
 }
 
+/** Approved on this screen replaces the notice of a late approval. Under Cash, it does not. */
+function useApprovalAcknowledgement(): void {
+  const { salesAttention } = useSession();
+  const isFocused = useIsFocused();
+  const paidSale = useSessionStore('payment', (state) => state.paidSale?.cardTransaction);
+
+  useEffect(() => {
+    if (isFocused && paidSale?.notice === 'paid_late')
+      salesAttention.getState().markNoticeShown(paidSale);
+  }, [isFocused, paidSale, salesAttention]);
+}
+
 export function ReviewOrderScreen({ navigation }: ScreenProps<'ReviewOrder'>): ReactNode {
   const { cart, payment, cancellations } = useSession();
   const order = useReviewedOrder();
@@ -33,6 +46,7 @@ export function ReviewOrderScreen({ navigation }: ScreenProps<'ReviewOrder'>): R
   const { totalMinor } = order.totals;
   const title = t('checkout.order.title');
   useReceiptRedirect();
+  useApprovalAcknowledgement();
 
   useEffect(() => {
     payment.getState().cancelOutdatedOrder();

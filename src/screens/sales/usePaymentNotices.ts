@@ -28,17 +28,17 @@ export function usePaymentNotices(): void {
   const confirm = useConfirm();
   const isDialogOpenRef = useRef(false);
   const newNotices = useSessionStore('salesAttention', (state) => state.salesWithNewNotice);
+  const pendingOrders = useSessionStore('cancellations', (state) => state.pendingOrders);
   const isPaying = useNavigationState(
     ({ routes, index }) => (routes[index]?.name ?? '') in checkoutScreens,
   );
 
   const showNotice = useEffectEvent(async (sale: Transaction) => {
     const { markNoticeShown } = session.salesAttention.getState();
-    // Checkout reports these itself: with the receipt, or with its offer of a refund.
+    // Checkout reports a cancelled sale that was paid, with its offer of a refund.
     const isReportedByCheckout =
       sale.notice === 'paid_late' &&
-      (session.deviceSales.getState().salesById.has(sale.id) ||
-        session.cancellations.getState().transactionIds.includes(sale.id));
+      session.cancellations.getState().transactionIds.includes(sale.id);
     if (isReportedByCheckout) return markNoticeShown(sale);
 
     const { locale } = session.services.device;
@@ -59,7 +59,10 @@ export function usePaymentNotices(): void {
   });
 
   useEffect(() => {
-    const [sale] = newNotices;
+    // The outcome of a pending cancellation decides which dialog reports its sale.
+    const sale = newNotices.find(
+      ({ id }) => !pendingOrders.some((order) => order.transactionId === id),
+    );
     if (sale && !isPaying && !isDialogOpenRef.current) void showNotice(sale);
-  }, [newNotices, isPaying]);
+  }, [newNotices, pendingOrders, isPaying]);
 }

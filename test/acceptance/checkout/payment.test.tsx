@@ -117,6 +117,17 @@ describe('card', () => {
     expect(await getChargedMinor(shop)).toBe(1200);
   });
 
+  it('tells a seller who is taking cash instead that the card paid late', async () => {
+    const { shop } = await launchAtWaitingForCard('approve_late');
+    await expirePayment(shop.uid);
+    await screen.findByText('Terminal did not respond');
+    await press('Cash');
+
+    await fakeTerminal.pressButton(shop.terminalId, 'approve');
+
+    expect(await screen.findByText('A payment went through late')).toBeOnTheScreen();
+  });
+
   it('shows the approval that arrived while the app was killed', async () => {
     const { shop, app } = await launchAtWaitingForCard();
 
