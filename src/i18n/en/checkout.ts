@@ -133,7 +133,7 @@ export const checkout = {
       confirm: 'Open receipt to refund',
       notInCart: {
         message:
-          'The card was charged {{amount}} before your cancellation arrived. If the customer also paid another way, refund it from the receipt.',
+          "The card was charged {{amount}} before your cancellation arrived, so don't charge for those items again. If the customer also paid another way, refund it from the receipt.",
         dismiss: 'Keep the payment',
       },
       stillInCart: {

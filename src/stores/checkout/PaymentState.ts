@@ -4,10 +4,11 @@ import type { StoreApi } from 'zustand';
 import type { TransactionListener } from '../../services/checkout/subscribeToTransaction';
 import type { SyncSession } from '../sync/SyncSession';
 import type { CartState } from './CartState';
+import type { CancellationsState } from './createCancellationsStore';
 
 export type PaymentPhase =
   | 'idle'
-  /** The outbox is being flushed, before the request. */
+  /** The queued edits of the order's products are being sent, before the request. */
   | 'syncing'
   | 'waiting'
   /** The outcome of the last request is unknown. */
@@ -49,6 +50,7 @@ export interface PaymentState extends PaymentStatus {
 export interface PaymentContext {
   session: SyncSession;
   cart: StoreApi<CartState>;
+  cancellations: StoreApi<CancellationsState>;
   getStatus(): PaymentStatus;
   setStatus(changes: Partial<PaymentStatus>): void;
   /** Enters the `paid` phase and empties the cart. */

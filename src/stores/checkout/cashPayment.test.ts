@@ -91,4 +91,13 @@ describe('after a kill between recording the sale and emptying the cart', () => 
 
     expect(restarted.getCart().lines).toEqual([]);
   });
+
+  it("never reuses the sale's id if the replay fails", async () => {
+    const { checkout } = await restartAfterRecording();
+    const error = new AppError('storage_failed', 'disk full');
+
+    const restarted = await checkout.restart({ recordCashSale: () => Promise.reject(error) });
+
+    expect(restarted.getCart().transactionId).not.toBe(checkout.recordedSales[0].transactionId);
+  });
 });

@@ -4,7 +4,7 @@ import { getErrorMessage, t } from '../../i18n';
 import { buildOrder, isLocked } from './draft';
 import type { PaymentContext } from './PaymentState';
 
-/** Recording is idempotent on `transactionId`, so this may run again after a kill at any step. */
+/** Stores the sale in the draft first, so that `resumeCashSale` can finish after a kill. */
 async function recordCashSale(context: PaymentContext, cashSale: CashSale): Promise<void> {
   const { saveDraft, updateDraft } = context.cart.getState();
   try {
@@ -33,16 +33,18 @@ export async function payCash(context: PaymentContext, tenderedMinor: number): P
   context.completeSale({ order });
 }
 
-/** Completes a cash sale that the app was recording when it stopped. */
+/** Completes a cash sale that the app was recording when it stopped. Recording is idempotent. */
 export async function resumeCashSale(context: PaymentContext): Promise<void> {
   const { session, cart } = context;
-  const { cashSale, startTransaction } = cart.getState();
+  const { cashSale, lines, startTransaction } = cart.getState();
   if (!cashSale) return;
   try {
-    await recordCashSale(context, cashSale);
+    await session.cashSales.getState().recordCashSale(cashSale);
     startTransaction([]);
     session.notify({ tone: 'info', title: t('checkout.cash.resumed') });
   } catch (error) {
+    // The server may have this `transactionId`, and would drop the next sale under it as a replay.
+    startTransaction(lines);
     session.notify({ tone: 'error', title: getErrorMessage(error) });
   }
 }

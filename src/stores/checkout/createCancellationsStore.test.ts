@@ -9,6 +9,7 @@ import {
   resolveCall,
 } from '../../../test/support/checkout/openCheckout';
 import { AppError } from '../../services/AppError';
+import { CANCEL_TIMEOUT_MS } from './createCardActions';
 
 async function openWithQueuedCancel() {
   const { checkout, call } = await openWaitingCheckout();
@@ -74,6 +75,22 @@ describe('a queued cancellation', () => {
     expect(checkout.getCalls('cancelPayment')).toHaveLength(2);
   });
 
+  it('leaves the queue when the server refuses it', async () => {
+    const { checkout } = await openWithQueuedCancel();
+
+    await rejectCall(checkout.getCalls('cancelPayment')[0], new AppError('invalid_request', 'no'));
+
+    expect(checkout.getCancellations().transactionIds).toEqual([]);
+  });
+
+  it('reports a paid sale without waiting for the acknowledgement', async () => {
+    const { checkout, call } = await openWithQueuedCancel();
+
+    await resolveCall(checkout.getCalls('cancelPayment')[0], buildSale('paidLate', call));
+
+    expect(checkout.getCancellations().paidOrders).toHaveLength(1);
+  });
+
   it('remembers a paid sale across a restart until the seller is told', async () => {
     const { checkout, call } = await openWithQueuedCancel();
     await resolveCall(checkout.getCalls('cancelPayment')[0], buildSale('paid', call));
@@ -104,5 +121,44 @@ describe('a queued cancellation', () => {
 
     expect(restarted.getPayment().phase).toBe('idle');
     expect(restarted.getCancellations().pendingOrders).toHaveLength(1);
+  });
+});
+
+describe('collecting while a cancellation is unconfirmed', () => {
+  async function collectAfterQueuedCancel() {
+    const { checkout, call } = await openWithQueuedCancel();
+    await checkout.startCollect();
+    return { checkout, call, cancelCall: checkout.getCalls('cancelPayment')[0] };
+  }
+
+  it('sends no payment if the cancelled sale was paid', async () => {
+    const { checkout, call, cancelCall } = await collectAfterQueuedCancel();
+
+    await resolveCall(cancelCall, buildSale('paid', call));
+
+    expect(checkout.getCalls('collectPayment')).toEqual([]);
+    expect(checkout.getPayment().phase).toBe('idle');
+  });
+
+  it('sends the payment once the cancellation is confirmed', async () => {
+    const { checkout, call, cancelCall } = await collectAfterQueuedCancel();
+
+    await resolveCall(cancelCall, buildSale('cancelled', call));
+
+    expect(checkout.getCalls('collectPayment')).toHaveLength(1);
+  });
+
+  it('sends the payment if the cancellation times out', async () => {
+    const { checkout } = await collectAfterQueuedCancel();
+
+    await jest.advanceTimersByTimeAsync(CANCEL_TIMEOUT_MS);
+
+    expect(checkout.getCalls('collectPayment')).toHaveLength(1);
+  });
+
+  it('does not repeat a cancellation that is in flight', async () => {
+    const { checkout } = await collectAfterQueuedCancel();
+
+    expect(checkout.getCalls('cancelPayment')).toHaveLength(1);
   });
 });

@@ -1,13 +1,17 @@
-import type { Order } from '@snaptill/domain';
+import type { Order, Transaction } from '@snaptill/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import { getErrorMessage } from '../../i18n';
+import { getErrorCode, type ErrorCode } from '../../services/AppError';
 import type { SyncSession } from '../sync/SyncSession';
 import { createPoller } from './createPoller';
 import { orderSchema } from './draft';
 
 const CANCELLATIONS_KEY = 'checkout/cancellations';
+
+/** Sending the same request again cannot change these errors. */
+const PERMANENT_ERROR_CODES: readonly ErrorCode[] = ['invalid_request', 'not_found'];
 
 const queueSchema = z.object({
   /** Orders whose cancellation the server has not confirmed. */
@@ -22,6 +26,8 @@ export interface CancellationsState extends Queue {
   transactionIds: readonly string[];
   /** Stores `order` and cancels it as soon as the server is reachable. */
   queueCancellation(order: Order): void;
+  /** Sends `pendingOrders` now, and resolves once every request has settled. Never rejects. */
+  sendPendingOrders(): Promise<void>;
   dismissPaidOrder(transactionId: string): void;
 }
 
@@ -39,6 +45,7 @@ export async function createCancellationsStore(
   const { api, sellerStorage } = session;
   const storedQueue = await sellerStorage.read(CANCELLATIONS_KEY, queueSchema);
   const initialQueue = storedQueue ?? { pendingOrders: [], paidOrders: [] };
+  const requestsById = new Map<string, Promise<void>>();
 
   const store = createStore<CancellationsState>((_set, get) => ({
     ...initialQueue,
@@ -47,6 +54,7 @@ export async function createCancellationsStore(
       updateQueue({ pendingOrders: [...get().pendingOrders, order] });
       poller.pollNow();
     },
+    sendPendingOrders,
     dismissPaidOrder(transactionId) {
       updateQueue({ paidOrders: omitOrder(get().paidOrders, transactionId) });
     },
@@ -61,27 +69,44 @@ export async function createCancellationsStore(
       .catch((error) => session.notify({ tone: 'error', title: getErrorMessage(error) }));
   }
 
+  /** Resolves to undefined if the server refuses. Its own notices then report a late approval. */
+  async function requestCancellation(order: Order): Promise<Transaction | undefined> {
+    try {
+      return await api.call('cancelPayment', order);
+    } catch (error) {
+      if (PERMANENT_ERROR_CODES.includes(getErrorCode(error))) return undefined;
+      throw error;
+    }
+  }
+
   async function sendCancellation(order: Order): Promise<void> {
     const { transactionId } = order;
-    const { status, notice } = await api.call('cancelPayment', order);
-    const isPaid = status === 'paid';
-    // The entry in `paidOrders` replaces the server's notice of the same approval.
-    if (isPaid && notice === 'paid_late') {
-      await api.call('acknowledgePaymentNotice', { transactionId });
-    }
+    const sale = await requestCancellation(order);
     const { pendingOrders, paidOrders } = store.getState();
     updateQueue({
       pendingOrders: omitOrder(pendingOrders, transactionId),
-      paidOrders: isPaid ? [...paidOrders, order] : paidOrders,
+      paidOrders: sale?.status === 'paid' ? [...paidOrders, order] : paidOrders,
     });
+    // The entry in `paidOrders` replaces this notice. A failed call only shows the notice as well.
+    if (sale?.notice === 'paid_late') {
+      api.call('acknowledgePaymentNotice', { transactionId }).catch(() => undefined);
+    }
+  }
+
+  async function sendPendingOrders(): Promise<void> {
+    for (const order of store.getState().pendingOrders) {
+      const { transactionId } = order;
+      if (requestsById.has(transactionId)) continue;
+      const request = sendCancellation(order).finally(() => requestsById.delete(transactionId));
+      requestsById.set(transactionId, request);
+    }
+    await Promise.allSettled([...requestsById.values()]);
   }
 
   const poller = createPoller(
     session,
     () => store.getState().pendingOrders.length > 0,
-    async () => {
-      await Promise.allSettled(store.getState().pendingOrders.map(sendCancellation));
-    },
+    sendPendingOrders,
   );
   poller.pollNow();
   return store;

@@ -22,7 +22,7 @@ async function openFullCart() {
 function holdFlush({ session }: Awaited<ReturnType<typeof openCheckout>>) {
   let endFlush!: () => void;
   const flush = new Promise<void>((resolve) => (endFlush = resolve));
-  session.connection.setState({ flushOutbox: () => flush });
+  session.connection.setState({ flushProducts: () => flush });
   return () => {
     endFlush();
     return flushPromises();
@@ -39,7 +39,7 @@ describe('collect', () => {
     expect(checkout.getCalls('collectPayment')).toHaveLength(1);
   });
 
-  it('sends nothing until the outbox is flushed', async () => {
+  it('sends nothing until the edits of its products are flushed', async () => {
     const checkout = await openFullCart();
     const endFlush = holdFlush(checkout);
 
@@ -181,6 +181,7 @@ describe('cancel', () => {
     void checkout.getPayment().cancel();
     await jest.advanceTimersByTimeAsync(CANCEL_TIMEOUT_MS);
     await checkout.startCollect();
+    await jest.advanceTimersByTimeAsync(CANCEL_TIMEOUT_MS);
 
     await resolveCall(call, buildSale('paid', call));
 

@@ -1,12 +1,11 @@
-import type { Order, Transaction } from '@snaptill/domain';
-
 import { getErrorCode, type ErrorCode } from '../../services/AppError';
 import { applyTransaction } from './applyTransaction';
 import { buildOrder, isLocked, type CardPayment } from './draft';
 import { followCardPayment } from './followCardPayment';
 import type { PaymentContext, PaymentState, SubscribeToTransaction } from './PaymentState';
+import { waitWithTimeout } from './waitWithTimeout';
 
-/** How long Cancel waits for the server before it leaves the cancellation to the queue. */
+/** How long the seller waits for a cancellation before it is left to the queue. */
 export const CANCEL_TIMEOUT_MS = 8_000;
 
 /** After any other failure of `collectPayment`, the request may have reached the terminal. */
@@ -24,7 +23,7 @@ export function createCardActions(
   context: PaymentContext,
   subscribeToTransaction: SubscribeToTransaction,
 ): Pick<PaymentState, 'collect' | 'cancel'> {
-  const { session, cart, getStatus, setStatus } = context;
+  const { session, cart, cancellations, getStatus, setStatus } = context;
   const { api, connection } = session;
   const { device } = session.services;
   let inFlightAttemptId: string | undefined;
@@ -40,20 +39,30 @@ export function createCardActions(
     return cart.getState().cardPayment?.attemptId === attemptId && !isCancelling;
   }
 
+  /** A sale whose cancellation is unconfirmed may have been paid, and for the same items. */
+  async function waitForCancellations(): Promise<void> {
+    const { pendingOrders, sendPendingOrders } = cancellations.getState();
+    if (pendingOrders.length === 0) return;
+    setStatus({ phase: 'checking' });
+    await waitWithTimeout(CANCEL_TIMEOUT_MS, sendPendingOrders());
+  }
+
   /** Resolves to false if the seller cancelled meanwhile. */
   async function prepareAttempt(cardPayment: CardPayment): Promise<boolean> {
     // The server resolves an unknown attempt before it sends another.
     const requestPhase = getStatus().transaction?.hasUnresolvedAttempt ? 'checking' : 'waiting';
     setStatus({ phase: connection.getState().pendingCount > 0 ? 'syncing' : requestPhase });
     await cart.getState().saveDraft({ cardPayment });
-    await connection.getState().flushOutbox();
+    const productIds = cardPayment.order.lines.flatMap((line) => line.productId ?? []);
+    await connection.getState().flushProducts(productIds);
+    if (isCurrentAttempt(cardPayment.attemptId)) await waitForCancellations();
     if (!isCurrentAttempt(cardPayment.attemptId)) return false;
     setStatus({ phase: requestPhase });
     return true;
   }
 
   /** Returns to the state before an attempt that certainly did not reach the terminal. */
-  function revertAttempt(previousPayment: CardPayment | undefined, error: unknown): void {
+  function revertAttempt(previousPayment: CardPayment | undefined, error?: unknown): void {
     const { lines, updateDraft, startTransaction } = cart.getState();
     if (previousPayment) updateDraft({ cardPayment: previousPayment });
     else startTransaction(lines);
@@ -80,6 +89,8 @@ export function createCardActions(
     inFlightAttemptId = attemptId;
     try {
       if (!(await prepareAttempt({ order, attemptId }))) return;
+      // The seller decides about a cancelled sale that was paid before another card is charged.
+      if (cancellations.getState().paidOrders.length > 0) return revertAttempt(previousPayment);
       isSent = true;
       applyTransaction(
         context,
@@ -97,24 +108,15 @@ export function createCardActions(
     }
   }
 
-  /** Resolves to undefined if the server does not answer within `CANCEL_TIMEOUT_MS`. */
-  function requestCancellation(order: Order): Promise<Transaction | undefined> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(undefined), CANCEL_TIMEOUT_MS);
-      api
-        .call('cancelPayment', order)
-        .then(resolve, () => resolve(undefined))
-        .finally(() => clearTimeout(timer));
-    });
-  }
-
   async function cancel(): Promise<void> {
     const order = cart.getState().cardPayment?.order;
     if (!order || getStatus().phase === 'cancelling') return;
     setStatus({ phase: 'cancelling', error: undefined });
 
     const transaction = connection.getState().isOnline
-      ? await requestCancellation(order)
+      ? await waitWithTimeout(CANCEL_TIMEOUT_MS, api.call('cancelPayment', order)).catch(
+          () => undefined,
+        )
       : undefined;
     if (transaction) applyTransaction(context, transaction);
     if (cart.getState().transactionId === order.transactionId) cart.getState().abandonCardPayment();

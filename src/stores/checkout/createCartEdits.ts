@@ -67,7 +67,8 @@ export function createCartEdits(
       return appendLine(buildProductLine(product, 1, session.taxes.getState().taxes));
     },
     addCustomAmount({ priceMinor, note }) {
-      const { taxes } = session.taxes.getState();
+      const { status, taxes } = session.taxes.getState();
+      if (status !== 'ready') return refuseEdit(t('checkout.order.taxesMissing'));
       const taxIds = getDefaultTaxIds(taxes);
       return appendLine({
         id: session.services.device.createId(),

@@ -168,6 +168,13 @@ describe('following the catalogue', () => {
   });
 });
 
+it('refuses a custom amount until the default taxes are known', async () => {
+  const checkout = await openCart();
+  checkout.session.taxes.setState({ status: 'loading', taxes: [] });
+
+  expect(checkout.getCart().addCustomAmount({ priceMinor: 600, note: '' })).toBe(false);
+});
+
 it('has the same transaction, lines and totals after a restart', async () => {
   const checkout = await openCart(COFFEE.id, COFFEE.id, BREAD.id);
   checkout.getCart().addCustomAmount({ priceMinor: 600, note: 'Delivery' });

@@ -38,6 +38,7 @@ export async function createCheckoutStores(
 
   const payment = await createPaymentStore(session, {
     cart,
+    cancellations,
     subscribeToTransaction: subscribe,
     onSold: recentProducts.getState().recordSale,
   });

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { SyncSession } from '../sync/SyncSession';
 import type { CartState } from './CartState';
 import { payCash, resumeCashSale } from './cashPayment';
+import type { CancellationsState } from './createCancellationsStore';
 import { createCardActions } from './createCardActions';
 import { matchesOrder, type Draft } from './draft';
 import type {
@@ -15,6 +16,7 @@ import type {
 
 interface PaymentDependencies {
   cart: StoreApi<CartState>;
+  cancellations: StoreApi<CancellationsState>;
   subscribeToTransaction: SubscribeToTransaction;
   onSold(lines: readonly TransactionLine[]): void;
 }
@@ -26,7 +28,7 @@ function getInitialPhase({ cardPayment }: Draft): PaymentPhase {
 
 export async function createPaymentStore(
   session: SyncSession,
-  { cart, subscribeToTransaction, onSold }: PaymentDependencies,
+  { cart, cancellations, subscribeToTransaction, onSold }: PaymentDependencies,
 ): Promise<StoreApi<PaymentState>> {
   const store = createStore<PaymentState>((set, get) => ({
     phase: getInitialPhase(cart.getState()),
@@ -49,6 +51,7 @@ export async function createPaymentStore(
   const context: PaymentContext = {
     session,
     cart,
+    cancellations,
     getStatus: store.getState,
     setStatus: store.setState,
     completeSale(paidSale) {

@@ -27,6 +27,8 @@ export interface FakeSessionOptions {
   taxes?: Tax[];
   storage?: MemoryStorage;
   isOnline?: boolean;
+  /** Replaces the default, which appends to `recordedSales`. */
+  recordCashSale?(sale: CashSale): Promise<void>;
 }
 
 /** A session in memory. Each call to the server stays pending until the test settles it. */
@@ -43,7 +45,7 @@ export function createFakeSession(options: FakeSessionOptions = {}) {
     assertOnline() {
       if (!connection.getState().isOnline) throw new AppError('offline', 'isOnline is false');
     },
-    flushOutbox: async () => {},
+    flushProducts: async () => {},
   }));
   const catalog = createStore(() => ({
     index: buildCatalogIndex(products),
@@ -52,7 +54,8 @@ export function createFakeSession(options: FakeSessionOptions = {}) {
   }));
   const taxes = createStore(() => ({ status: 'ready', taxes: options.taxes ?? [] }));
   const cashSales = createStore(() => ({
-    recordCashSale: async (sale: CashSale) => void recordedSales.push(sale),
+    recordCashSale:
+      options.recordCashSale ?? (async (sale: CashSale) => void recordedSales.push(sale)),
   }));
   const increaseRevision = () => catalog.setState(({ revision }) => ({ revision: revision + 1 }));
 
