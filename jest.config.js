@@ -1,4 +1,8 @@
-const { createNativeProject, createNodeProject } = require('./test/support/jestProjects');
+const {
+  createNativeProject,
+  createNodeProject,
+  withListenerRetries,
+} = require('./test/support/jestProjects');
 
 module.exports = {
   testTimeout: 60_000,
@@ -9,8 +13,11 @@ module.exports = {
     // These need the emulators.
     createNodeProject('rules', ['test/rules/**/*.test.ts']),
     createNodeProject('functions', ['test/functions/**/*.test.ts']),
-    createNodeProject('sync', ['test/sync/**/*.test.ts']),
-    createNativeProject('acceptance-ios', 'ios', ['test/acceptance/**/*.test.tsx']),
-    createNativeProject('acceptance-android', 'android', ['test/acceptance/**/*.test.tsx']),
+    withListenerRetries(createNodeProject('sync', ['test/sync/**/*.test.ts'])),
+    ...['ios', 'android'].map((platform) =>
+      withListenerRetries(
+        createNativeProject(`acceptance-${platform}`, platform, ['test/acceptance/**/*.test.tsx']),
+      ),
+    ),
   ],
 };

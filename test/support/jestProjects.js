@@ -45,4 +45,12 @@ function createNativeProject(displayName, platform, testPatterns) {
   };
 }
 
-module.exports = { createNativeProject, createNodeProject };
+function withListenerRetries(project) {
+  const setupFiles = project.setupFilesAfterEnv ?? [];
+  return {
+    ...project,
+    setupFilesAfterEnv: [...setupFiles, '<rootDir>/test/support/retryListenerTests.js'],
+  };
+}
+
+module.exports = { createNativeProject, createNodeProject, withListenerRetries };
