@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { ModalQueueProvider, QueuedModal } from './QueuedModal';
+import MockModal from '../../../test/support/native/mocks/modal';
+import { ModalQueueProvider, PRESENTATION_TIMEOUT_MS, QueuedModal } from './QueuedModal';
 
 const renderModals = (names) => (
   <ModalQueueProvider>
@@ -25,4 +26,28 @@ it('shows the next modal after the first unmounts', async () => {
   screen.rerender(renderModals(['second']));
 
   expect(await screen.findByText('second')).toBeVisible();
+});
+
+describe('on iOS', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('shows the modal after the system sheet closes', () => {
+    MockModal.mockIsBlocked = true;
+    render(renderModals(['notice']));
+    MockModal.mockIsBlocked = false;
+
+    act(() => jest.advanceTimersByTime(PRESENTATION_TIMEOUT_MS));
+
+    expect(screen.getByText('notice')).toBeOnTheScreen();
+  });
+
+  it('does not remount a modal that was presented', () => {
+    render(renderModals(['notice']));
+    const element = screen.getByText('notice');
+
+    act(() => jest.advanceTimersByTime(PRESENTATION_TIMEOUT_MS));
+
+    expect(element).toBeOnTheScreen();
+  });
 });

@@ -30,6 +30,11 @@ jest.mock('expo-camera', () => require('./mocks/expoCamera'));
 jest.mock('expo-video', () => require('./mocks/expoVideo'));
 jest.mock('expo-image-picker', () => require('./mocks/expoImagePicker'));
 jest.mock('react-native/Libraries/Utilities/BackHandler', () => require('./mocks/backHandler'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./mocks/modal'));
+// The test renderer has no node handles, and the sheet warns about each scrollable without one.
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
