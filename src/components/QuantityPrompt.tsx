@@ -43,7 +43,6 @@ export function QuantityPrompt(props: QuantityPromptProps): ReactNode {
         value={text}
         error={error}
         inputMode="numeric"
-        enterKeyHint="done"
         autoFocus
         selectTextOnFocus
         onChangeText={(nextText) => {

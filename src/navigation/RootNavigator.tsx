@@ -1,9 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 
-import { ConfirmProvider } from '../components/ui';
+import { ConfirmProvider, SheetProvider } from '../components/ui';
 import { checkoutScreens } from '../screens/checkout/routes';
 import { csvScreens } from '../screens/csv/routes';
 import { inventoryScreens } from '../screens/inventory/routes';
@@ -36,7 +35,7 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <ConfirmProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {Object.entries(screens).map(([name, component]) => (
               <Stack.Screen
@@ -46,7 +45,7 @@ export function RootNavigator(): ReactNode {
               />
             ))}
           </Stack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </ConfirmProvider>
     </NavigationContainer>
   );

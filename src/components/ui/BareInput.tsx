@@ -14,6 +14,7 @@ export function BareInput({ style, ...inputProps }: BareInputProps): ReactNode {
   const { colors, scheme } = useTheme();
   const isInSheet = useBottomSheetInternal(true) !== null;
   const Input = isInSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+  const isNumberPad = inputProps.inputMode === 'decimal' || inputProps.inputMode === 'numeric';
 
   return (
     <Input
@@ -21,6 +22,8 @@ export function BareInput({ style, ...inputProps }: BareInputProps): ReactNode {
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
+      // iOS's number pads have no return key. This adds a Done button above them.
+      enterKeyHint={isNumberPad ? 'done' : undefined}
       {...inputProps}
       style={[styles.input, inputProps.multiline && styles.multiline, style]}
     />

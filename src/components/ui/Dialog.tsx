@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
 import { createStyles, radius, shadows, spacing } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
 
@@ -26,16 +27,12 @@ export function Dialog({ title, isOpen, onClose, children }: DialogProps): React
           style={StyleSheet.absoluteFill}
         />
         <View onAccessibilityEscape={onClose} style={styles.dialog}>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView bounces={false} contentContainerStyle={styles.content}>
             <Text variant="title" role="heading">
               {title}
             </Text>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
       </KeyboardAvoidingView>
     </QueuedModal>

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles, radius, spacing } from '../../theme';
-import { Column, Row } from './Stack';
+import { RevealFieldContext } from './FormScrollView';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -32,11 +33,18 @@ export function Field({
 }: FieldProps & { isFocused?: boolean; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const message = error ?? warning ?? hint;
-  const calmMessageColor = warning ? 'warning' : 'textSecondary';
+  const nonErrorColor = warning ? 'warning' : 'textSecondary';
   useAnnouncement(error);
 
+  const fieldRef = useRef<View>(null);
+  const revealField = useContext(RevealFieldContext);
+  const revealIfFocused = (): void => {
+    if (isFocused && fieldRef.current) revealField?.(fieldRef.current);
+  };
+  useEffect(revealIfFocused, [isFocused, revealField]);
+
   return (
-    <Column style={[styles.field, style]}>
+    <View ref={fieldRef} onLayout={revealIfFocused} style={[styles.field, style]}>
       <Row gap="sm" justify="space-between" style={styles.labelRow}>
         <Text variant="captionStrong" color="textSecondary" style={styles.label}>
           {label}
@@ -60,11 +68,11 @@ export function Field({
         {children}
       </View>
       {message && (
-        <Text variant="caption" color={error ? 'error' : calmMessageColor}>
+        <Text variant="caption" color={error ? 'error' : nonErrorColor}>
           {message}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 

@@ -14,6 +14,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { t } from '../../i18n';
 import { createStyles, durationMs, radius, spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import { useHiddenBackground } from './SheetProvider';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -51,6 +52,7 @@ export function Sheet({ title, isOpen, onClose, isFullHeight, children }: SheetP
     else modalRef.current?.dismiss();
   }, [isOpen]);
   useBackButton(isOpen, onClose);
+  useHiddenBackground(isOpen);
 
   const handleDismiss = (): void => {
     if (!isPresentedRef.current) return;
@@ -84,7 +86,7 @@ export function Sheet({ title, isOpen, onClose, isFullHeight, children }: SheetP
       onDismiss={handleDismiss}
     >
       {isFullHeight ? (
-        <Column isFlexible accessibilityViewIsModal onAccessibilityEscape={onClose}>
+        <Column isFlexible onAccessibilityEscape={onClose}>
           {header}
           {children}
         </Column>
@@ -92,7 +94,6 @@ export function Sheet({ title, isOpen, onClose, isFullHeight, children }: SheetP
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Column
             gap="md"
-            accessibilityViewIsModal
             onAccessibilityEscape={onClose}
             style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >

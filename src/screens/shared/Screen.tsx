@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Header } from '../../components/ui';
+import { FormScrollView, Header } from '../../components/ui';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { createStyles, spacing } from '../../theme';
 import { ConnectionPill } from './ConnectionPill';
@@ -47,9 +47,7 @@ export function Screen({
       </Header>
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         ) : (
           children
         )}

@@ -66,8 +66,7 @@ export function useProductActions(
   function showSaveError(error: unknown): void {
     const field = ERROR_FIELDS[getErrorCode(error)];
     if (field) form.setError(field, { message: getErrorMessage(error) }, { shouldFocus: true });
-    // The keyboard can cover the message below the focused field.
-    showErrorToast(error);
+    else showErrorToast(error);
   }
 
   async function deleteAfterConfirming({ id, name }: Product): Promise<void> {
