@@ -20,12 +20,15 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const { lineHeight, ...font } = typography[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[
-        typography[variant],
+        font,
+        // iOS scales the font but not lineHeight, so a frame that is rounded down shrinks it to 4 pt.
+        textProps.adjustsFontSizeToFit ? { minHeight: lineHeight } : { lineHeight },
         { color: colors[color], textAlign: align },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
