@@ -23,7 +23,9 @@ export interface ToastMessage {
 
 export function showToast(message: ToastMessage): void {
   const isBrief = message.tone === 'success' && !message.action && !message.detail;
-  AccessibilityInfo.announceForAccessibility(message.title);
+  AccessibilityInfo.announceForAccessibility(
+    message.detail ? `${message.title}\n${message.detail}` : message.title,
+  );
   Toast.show({
     type: 'message',
     props: message,
@@ -42,11 +44,11 @@ function ToastCard({ tone, title, detail, action }: ToastMessage): ReactNode {
     <Row gap="md" style={styles.card}>
       <IconTile icon={TONE_ICONS[iconTone]} tone={iconTone} size={36} />
       <Column isFlexible>
-        <Text variant="rowTitle" numberOfLines={4}>
+        <Text variant="rowTitle" color="surface" numberOfLines={4}>
           {title}
         </Text>
         {detail && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="surface">
             {detail}
           </Text>
         )}
@@ -81,9 +83,8 @@ const useStyles = createStyles((colors) => ({
     maxWidth: 440,
     padding: spacing.md,
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    // Inverted, so that it stands apart from the cards beneath it.
+    backgroundColor: colors.text,
     boxShadow: shadows.raised,
   },
 }));

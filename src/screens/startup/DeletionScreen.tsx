@@ -28,7 +28,7 @@ export function DeletionScreen({ uid, error }: { uid: string; error: unknown }):
         </EmptyState>
       ) : (
         <EmptyState
-          illustration="products"
+          illustration="receipt"
           title={t('profile.deletion.running')}
           message={t('profile.deletion.runningHint')}
         >

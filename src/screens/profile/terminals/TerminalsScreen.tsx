@@ -31,10 +31,14 @@ export function TerminalsScreen(): ReactNode {
     if (isOnline) void startSearch();
   }, [isOnline]);
 
+  const hasSearchFailed = !isOnline || search.error !== undefined;
+  const isErrorStateShown = hasSearchFailed && !pairedTerminal;
+
   function renderSearchResult(): ReactNode {
-    if (!isOnline || search.error !== undefined) {
-      if (!pairedTerminal)
-        return <ErrorState isOffline={!isOnline} error={search.error} onRetry={search.run} />;
+    if (isErrorStateShown) {
+      return <ErrorState isOffline={!isOnline} error={search.error} onRetry={search.run} />;
+    }
+    if (hasSearchFailed) {
       return isOnline && <Banner tone="error" title={getErrorMessage(search.error)} />;
     }
     if (!terminals || search.isBusy) {
@@ -74,14 +78,16 @@ export function TerminalsScreen(): ReactNode {
     <Screen
       title={t('terminals.title')}
       footer={
-        <Button
-          label={t('terminals.searchAgain')}
-          icon={RefreshCw}
-          variant="secondary"
-          isBusy={search.isBusy}
-          isDisabled={!isOnline}
-          onPress={search.run}
-        />
+        !isErrorStateShown && (
+          <Button
+            label={t('terminals.searchAgain')}
+            icon={RefreshCw}
+            variant="secondary"
+            isBusy={search.isBusy}
+            isDisabled={!isOnline}
+            onPress={search.run}
+          />
+        )
       }
     >
       {pairedTerminal && (
