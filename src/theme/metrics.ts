@@ -14,3 +14,5 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** Screens narrower than this get the compact layout. */
 export const COMPACT_WIDTH = 360;
+/** Screens shorter than this get smaller pictures. */
+export const SHORT_SCREEN_HEIGHT = 700;

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-import { useTheme } from '../../theme';
+import { SHORT_SCREEN_HEIGHT, useTheme } from '../../theme';
 import { drawings } from './drawings';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 export type IllustrationName = keyof typeof drawings;
 

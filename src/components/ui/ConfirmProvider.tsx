@@ -43,7 +43,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     );
   }, []);
 
-  const answer = (isConfirmed: boolean): void => {
+  const resolveRequest = (isConfirmed: boolean): void => {
     request?.resolve(isConfirmed);
     setRequests((queued) => queued.filter((other) => other !== request));
   };
@@ -52,7 +52,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     <ConfirmContext value={confirm}>
       {children}
       {request && (
-        <Dialog isOpen title={request.title} onClose={() => answer(false)}>
+        <Dialog isOpen title={request.title} onClose={() => resolveRequest(false)}>
           <Text variant="rowBody" color="textSecondary">
             {request.message}
           </Text>
@@ -60,12 +60,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
             <Button
               label={request.confirmLabel}
               variant={request.isDestructive ? 'danger' : 'primary'}
-              onPress={() => answer(true)}
+              onPress={() => resolveRequest(true)}
             />
             <Button
               label={request.cancelLabel ?? t('common.cancel')}
               variant="secondary"
-              onPress={() => answer(false)}
+              onPress={() => resolveRequest(false)}
             />
           </Column>
         </Dialog>

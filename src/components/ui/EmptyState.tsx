@@ -47,7 +47,7 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-/** Stands in for content that failed to load. */
+/** The fallback for content that failed to load. */
 export function ErrorState({ isOffline, error, onRetry }: ErrorStateProps): ReactNode {
   return (
     <EmptyState

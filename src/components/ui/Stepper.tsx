@@ -18,7 +18,7 @@ interface StepperProps {
   onChange: (value: number) => void;
   /** Makes the number a button, for typing a value. */
   onPressValue?: () => void;
-  /** Shows a bin instead of the minus at 1, where reaching 0 removes the row. */
+  /** Shows a trash icon instead of the minus at 1, where reaching 0 removes the row. */
   isRemovable?: boolean;
 }
 

@@ -4,7 +4,7 @@ import { Banner, SkeletonList } from '../../components/ui';
 import { useSessionStore } from '../../hooks/useSession';
 import { t } from '../../i18n';
 
-/** Stands in for a view of the taxes until they have been downloaded to this device. */
+/** The fallback for a view of the taxes until they have been downloaded to this device. */
 export function TaxesLoadStatus(): ReactNode {
   const { status, retryLoad } = useSessionStore('taxes', (state) => state);
   if (status !== 'failed') return <SkeletonList rowCount={1} />;
