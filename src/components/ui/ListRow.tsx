@@ -14,6 +14,8 @@ interface ListRowProps {
   icon?: IconComponent;
   tone?: Tone;
   trailing?: ReactNode;
+  /** Spoken for `trailing`, which screen readers skip in a row with `onPress`. */
+  valueText?: string;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
 }
@@ -25,6 +27,7 @@ export function ListRow({
   icon,
   tone,
   trailing,
+  valueText,
   onPress,
 }: ListRowProps): ReactNode {
   const content = (
@@ -44,7 +47,13 @@ export function ListRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable label={title} accessibilityHint={subtitle} onPress={onPress} style={styles.row}>
+    <Touchable
+      label={title}
+      aria-valuetext={valueText}
+      accessibilityHint={subtitle}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
       <Icon icon={ChevronRight} size={18} color="placeholder" />
     </Touchable>
