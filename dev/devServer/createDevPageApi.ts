@@ -18,7 +18,7 @@ export function createDevPageApi(): Router {
 
   const router = Router().use(express.json());
   router.get('/state', async (_request, response) => {
-    const payment = (await terminal.listPending()).at(-1);
+    const payment = (await terminal.listRunning()).at(-1);
     response.json({
       payment: payment && {
         ...payment,

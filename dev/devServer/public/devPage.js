@@ -14,16 +14,20 @@ const getElement = (id) => document.getElementById(id);
 
 let state = { messages: [] };
 
+function getPrompt({ payment, isAutoApproving }) {
+  if (payment?.status === 'pending') return 'Waiting for card';
+  if (payment) return 'Silent until the payment times out';
+  return isAutoApproving ? 'Approving every payment' : 'Press Collect payment in the app';
+}
+
 function renderTerminal({ payment, isAutoApproving }) {
-  const idlePrompt = isAutoApproving
-    ? 'Approving every payment'
-    : 'Press Collect payment in the app';
+  const isWaiting = payment?.status === 'pending';
   getElement('amount').textContent = payment?.amount ?? 'Ready';
-  getElement('prompt').textContent = payment ? 'Waiting for card' : idlePrompt;
-  getElement('display').classList.toggle('waiting', Boolean(payment));
-  getElement('buttons').disabled = !payment;
+  getElement('prompt').textContent = getPrompt({ payment, isAutoApproving });
+  getElement('display').classList.toggle('waiting', isWaiting);
+  getElement('buttons').disabled = !isWaiting;
   getElement('auto-approval').checked = isAutoApproving;
-  document.title = payment ? `${payment.amount} waiting for card` : 'Snaptill dev page';
+  document.title = isWaiting ? `${payment.amount} waiting for card` : 'Snaptill dev page';
 }
 
 function renderSelectedMessage() {

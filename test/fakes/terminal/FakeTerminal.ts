@@ -105,6 +105,7 @@ export class FakeTerminal {
       id: randomBytes(6).toString('hex').toUpperCase(),
       terminalId: request.MessageHeader.POIID,
       serviceId: request.MessageHeader.ServiceID,
+      receivedAt: Date.now(),
       approvedMinor: 0,
       status: 'pending',
     };

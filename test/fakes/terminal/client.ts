@@ -43,6 +43,7 @@ export interface TerminalOperation {
   type: 'payment' | 'reversal';
   terminalId: string;
   serviceId: string;
+  receivedAt: number;
   /** The sale's id. Absent on the reversal of a charge that this process did not make. */
   transactionId?: string;
   /** On a reversal, the id of the payment. */
@@ -56,37 +57,32 @@ export interface TerminalOperation {
 }
 
 export interface FakeTerminalClient {
-  getDefaultBehavior(): Promise<TerminalBehavior>;
-  /** Applies to every terminal without a behavior of its own. Parallel tests use `setBehavior`. */
-  setDefaultBehavior(behavior: Partial<TerminalBehavior>): Promise<void>;
   getBehavior(terminalId: string): Promise<TerminalBehavior>;
   /** Replaces the terminal's behavior. An omitted mode is `approve`. */
   setBehavior(terminalId: string, behavior: Partial<TerminalBehavior>): Promise<void>;
   /** Returns the terminal's operations, oldest first. */
   listOperations(terminalId: string): Promise<TerminalOperation[]>;
-  /** Returns the operations that wait for a button, on every terminal. */
-  listPending(): Promise<TerminalOperation[]>;
+  /** Returns the pending and unanswered operations of every terminal, oldest first. */
+  listRunning(): Promise<TerminalOperation[]>;
   /** Answers the terminal's oldest pending operation, or the one with `operationId`. */
   pressButton(terminalId: string, button: TerminalButton, operationId?: string): Promise<void>;
 }
 
 /**
  * The control API, under `/control`:
- * - `GET` and `POST` on `/behavior` (the default) and `/terminals/:id/behavior`: a `TerminalBehavior`
- * - `GET /terminals/:id/operations`, `GET /pending`: `TerminalOperation[]`
+ * - `GET` and `POST` on `/terminals/:id/behavior`: a `TerminalBehavior`
+ * - `GET /terminals/:id/operations`, `GET /running`: `TerminalOperation[]`
  * - `POST /terminals/:id/button`: `{ button, operationId? }`; 409 if nothing is pending
  */
 export function createFakeTerminalClient(url: string): FakeTerminalClient {
   const getUrl = (terminalId: string, path: string) =>
     `${url}/control/terminals/${terminalId}/${path}`;
   return {
-    getDefaultBehavior: () => sendControlRequest(`${url}/control/behavior`),
-    setDefaultBehavior: (behavior) => sendControlRequest(`${url}/control/behavior`, behavior),
     getBehavior: (terminalId) => sendControlRequest(getUrl(terminalId, 'behavior')),
     setBehavior: (terminalId, behavior) =>
       sendControlRequest(getUrl(terminalId, 'behavior'), behavior),
     listOperations: (terminalId) => sendControlRequest(getUrl(terminalId, 'operations')),
-    listPending: () => sendControlRequest(`${url}/control/pending`),
+    listRunning: () => sendControlRequest(`${url}/control/running`),
     pressButton: (terminalId, button, operationId) =>
       sendControlRequest(getUrl(terminalId, 'button'), { button, operationId }),
   };

@@ -4,26 +4,21 @@ import { z } from 'zod';
 import { startHttpServer, type FakeServer } from '../startHttpServer';
 import { TERMINAL_BUTTONS, terminalBehaviorSchema, type TerminalBehavior } from './client';
 import { FakeTerminal } from './FakeTerminal';
-import { REJECT_NOTIFICATION, requestSchema } from './messages';
+import { isRunning, REJECT_NOTIFICATION, requestSchema } from './messages';
 
 const buttonRequestSchema = z.object({
   button: z.enum(TERMINAL_BUTTONS),
   operationId: z.string().optional(),
 });
 
-interface FakeTerminalOptions {
-  port: number;
-  /** The behavior of a terminal id that was given none. An omitted mode is `approve`. */
-  defaultBehavior?: Partial<TerminalBehavior>;
-}
+const DEFAULT_BEHAVIOR = terminalBehaviorSchema.parse({});
 
 /** Starts a nexo gateway at `${url}/sync`, on which every terminal id exists. */
-export function startFakeTerminal(options: FakeTerminalOptions): Promise<FakeServer> {
+export function startFakeTerminal({ port }: { port: number }): Promise<FakeServer> {
   const terminalsById = new Map<string, FakeTerminal>();
   const behaviorsById = new Map<string, TerminalBehavior>();
-  let defaultBehavior = terminalBehaviorSchema.parse(options.defaultBehavior ?? {});
 
-  const getBehavior = (terminalId: string) => behaviorsById.get(terminalId) ?? defaultBehavior;
+  const getBehavior = (terminalId: string) => behaviorsById.get(terminalId) ?? DEFAULT_BEHAVIOR;
 
   function getTerminal(terminalId: string): FakeTerminal {
     const terminal =
@@ -41,14 +36,9 @@ export function startFakeTerminal(options: FakeTerminalOptions): Promise<FakeSer
     else response.json(REJECT_NOTIFICATION);
   });
 
-  app.get('/control/behavior', (_request, response) => response.json(defaultBehavior));
-  app.post('/control/behavior', ({ body }, response) => {
-    defaultBehavior = terminalBehaviorSchema.parse(body);
-    response.json(null);
-  });
-  app.get('/control/pending', (_request, response) => {
+  app.get('/control/running', (_request, response) => {
     const operations = [...terminalsById.values()].flatMap((terminal) => terminal.operations);
-    response.json(operations.filter(({ status }) => status === 'pending'));
+    response.json(operations.filter(isRunning).sort((a, b) => a.receivedAt - b.receivedAt));
   });
   app.get('/control/terminals/:id/operations', ({ params }, response) => {
     response.json(getTerminal(params.id).operations);
@@ -66,5 +56,5 @@ export function startFakeTerminal(options: FakeTerminalOptions): Promise<FakeSer
     else response.status(409).send(`terminal ${params.id} has no such pending operation`);
   });
 
-  return startHttpServer(app, options.port);
+  return startHttpServer(app, port);
 }
