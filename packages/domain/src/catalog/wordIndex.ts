@@ -29,7 +29,12 @@ function addPosting(words: WordIndex, word: string, field: keyof Postings, ordin
     postings[field].push(ordinal);
   } else {
     // Most words are codes with one posting; a literal allocates no spare capacity.
-    words.postingsByWord.set(word, { inName: [], inOtherFields: [], [field]: [ordinal] });
+    words.postingsByWord.set(
+      word,
+      field === 'inName'
+        ? { inName: [ordinal], inOtherFields: [] }
+        : { inName: [], inOtherFields: [ordinal] },
+    );
     words.vocabulary += `${word}\n`;
   }
 }
