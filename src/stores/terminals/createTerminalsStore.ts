@@ -44,9 +44,7 @@ export async function createTerminalsStore(
   }
 
   session.onDispose(
-    subscribeToPairedTerminal(session.services.firebase, session.uid, setPairedTerminal, (error) =>
-      console.warn('The terminals listener stopped', error),
-    ),
+    subscribeToPairedTerminal(session.services.firebase, session.uid, setPairedTerminal),
   );
   return store;
 }
