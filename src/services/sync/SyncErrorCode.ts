@@ -7,4 +7,5 @@ export type SyncErrorCode =
   | 'product_limit_reached'
   | 'duplicate_tax_name'
   | 'tax_limit_reached'
+  | 'first_sync_incomplete'
   | 'currency_exponent_differs';

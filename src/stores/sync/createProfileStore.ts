@@ -68,7 +68,10 @@ export function createProfileStore(
       );
     }
     if (!localCatalog.mirror.isComplete) {
-      throw new AppError('offline', 'the product count is unknown until the first sync ends');
+      throw new AppError(
+        'first_sync_incomplete',
+        'the product count is unknown until the first sync ends',
+      );
     }
   }
 

@@ -9,6 +9,7 @@ export const syncErrors: Record<SyncErrorCode, string> = {
   product_limit_reached: "You've reached the limit of 50,000 products. Delete some to add more.",
   duplicate_tax_name: 'You already have a tax with this name.',
   tax_limit_reached: "You've reached the limit of 50 taxes.",
+  first_sync_incomplete: 'Your products are still downloading. Try again once they have arrived.',
   currency_exponent_differs:
     'That currency has a different number of decimals, so your prices would change. You can switch to it only while you have no products.',
 };
