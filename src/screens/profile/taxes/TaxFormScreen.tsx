@@ -78,9 +78,6 @@ export function TaxFormScreen({ route, navigation }: ScreenProps<'TaxForm'>): Re
       footer={<Button label={t('common.save')} isBusy={save.isBusy} onPress={() => save.run()} />}
     >
       <OfflineBanner message={t('taxes.offlineHint')} />
-      {deletion.error !== undefined && (
-        <Banner tone="error" title={getErrorMessage(deletion.error)} />
-      )}
       <Card>
         <FormTextField
           control={control}
@@ -111,6 +108,9 @@ export function TaxFormScreen({ route, navigation }: ScreenProps<'TaxForm'>): Re
         ))}
       </RowGroup>
       <TaxExample rateText={rateText} />
+      {deletion.error !== undefined && (
+        <Banner tone="error" title={getErrorMessage(deletion.error)} />
+      )}
       {tax && (
         <Button
           label={t('taxes.delete')}
