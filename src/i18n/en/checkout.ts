@@ -1,7 +1,7 @@
 import type { DeclineReason } from '@snaptill/domain';
 
 const failureReasons: Record<DeclineReason | 'not_sent', string> = {
-  card_refused: 'The card was refused. Ask for another card, or take cash.',
+  card_refused: 'The card was declined. Ask for another card, or take cash.',
   cancelled_on_terminal: 'The payment was cancelled on the terminal.',
   terminal_busy: 'The terminal is busy. Finish what is on its screen, then retry.',
   terminal_unavailable: "The terminal can't be reached. Check that it's on and connected.",
@@ -59,7 +59,7 @@ export const checkout = {
     title: 'Add products',
     search: 'Name, SKU or barcode',
     allCategories: 'All',
-    noResultsTitle: 'No matching products',
+    noResultsTitle: 'No matches',
     noResultsMessage: 'Check the spelling, or try fewer words.',
     searchAllCategories: 'Search all categories',
     emptyTitle: 'No products yet',

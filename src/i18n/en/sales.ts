@@ -60,7 +60,8 @@ export const sales = {
     openReportLabel: 'Open the sales report',
     chart: 'Takings by day. {{days}}',
     emptyChart: 'No takings on any day.',
-    unsyncedOnly: 'Counting unsynced cash sales only.',
+    unsyncedOnly:
+      'Only cash sales waiting on this phone are counted. Reconnect for your full takings.',
     offline: 'Reconnect to see your takings.',
     failed: "Couldn't load your takings.",
   },
@@ -88,7 +89,7 @@ export const sales = {
       "Still no answer. We'll keep checking, or you can look in the terminal's own history and record the result.",
     payment: {
       waitingTitle: 'Waiting for card',
-      waitingMessage: 'The terminal has not answered yet.',
+      waitingMessage: "The terminal hasn't answered yet.",
       unconfirmedTitle: 'Payment not confirmed',
       unconfirmedMessage: "The card may have been charged. Don't take this payment again yet.",
       reversingTitle: 'Charge not returned yet',
@@ -100,11 +101,12 @@ export const sales = {
       yes: 'The card was charged',
       no: "The card wasn't charged",
       paid: 'The payment went through',
-      notCharged: 'The card was not charged',
+      notCharged: "The card wasn't charged",
       returned: 'The charge was returned to the card',
     },
     refund: {
       title: 'Refund not confirmed',
+      manualTitle: 'Refund not recorded yet',
       message: "The money may be on its way to the card. Don't refund it again yet.",
       manualMessage: 'Make this refund on the terminal itself, then record the result.',
       question: 'Was the card refunded?',
@@ -152,6 +154,7 @@ export const sales = {
     refundedDetail: '{{amount}} returned to the customer',
     notPaid: 'No payment was taken',
     notConfirmed: 'No payment is confirmed',
+    charged: 'The card was charged',
     notAReceipt: 'Not a receipt',
     unsynced: 'Saved on this phone. It gets its receipt number once it syncs.',
     newSale: 'New sale',
@@ -208,6 +211,7 @@ export const sales = {
     restocked: 'Returned to stock',
     failedTitle: 'Refund failed',
     nothingRefunded: 'Nothing was refunded.',
+    manualTitle: 'Refund on the terminal',
     pendingTitle: 'Outcome unknown',
     interruptedTitle: 'Connection lost',
     interruptedMessage:

@@ -5,13 +5,21 @@ import { Column, Row, Text } from '../../components/ui';
 
 interface AmountRowProps {
   label: string;
+  /** Truncates a longer label. */
+  labelLineCount?: number;
   detail?: string;
   value: string;
   leading?: ReactNode;
 }
 
 /** A named item with a caption and its amount, which a screen reader announces together. */
-export function AmountRow({ label, detail, value, leading }: AmountRowProps): ReactNode {
+export function AmountRow({
+  label,
+  labelLineCount,
+  detail,
+  value,
+  leading,
+}: AmountRowProps): ReactNode {
   return (
     <Row
       accessible
@@ -21,7 +29,9 @@ export function AmountRow({ label, detail, value, leading }: AmountRowProps): Re
     >
       {leading}
       <Column isFlexible>
-        <Text variant="rowTitle">{label}</Text>
+        <Text variant="rowTitle" numberOfLines={labelLineCount}>
+          {label}
+        </Text>
         {detail && (
           <Text variant="caption" color="textSecondary" isTabular>
             {detail}

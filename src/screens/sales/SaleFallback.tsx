@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { SaleDetails } from './useSale';
 
-/** Stands in for a sale that is loading, missing or out of reach. */
+/** Rendered while the sale is loading, missing or failed to load. */
 export function SaleFallback({ details }: { details: SaleDetails }): ReactNode {
   const isOnline = useIsOnline();
   if (details.isMissing) {

@@ -8,7 +8,7 @@ import { Screen } from '../shared/Screen';
 import { SalesList } from './list/SalesList';
 import { useSalesList } from './list/useSalesList';
 
-/** Stands in for a list that is loading, out of reach or empty. */
+/** Rendered while the list is loading, empty or failed to load. */
 function SalesFallback(): ReactNode {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();

@@ -3,9 +3,15 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Column, HeroAmount, Icon, Text, type IconComponent } from '../../components/ui';
-import { durationMs, radius, spacing, toneColors, useTheme, type Tone } from '../../theme';
-
-const SHORT_SCREEN_HEIGHT = 700;
+import {
+  durationMs,
+  radius,
+  SHORT_SCREEN_HEIGHT,
+  spacing,
+  toneColors,
+  useTheme,
+  type Tone,
+} from '../../theme';
 
 export interface StatusHeroProps {
   /** Without one, a spinner shows. */

@@ -1,18 +1,17 @@
 import { findProducts, getProduct, type CatalogIndex, type Product } from '@snaptill/domain';
 import { useCallback, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row, Skeleton } from '../../../components/ui';
 import { useCatalogValue } from '../../../hooks/useCatalog';
 import { useSessionStore } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
 import { RECENT_PRODUCT_COUNT } from '../../../stores/checkout/createRecentProductsStore';
-import { spacing } from '../../../theme';
+import { SHORT_SCREEN_HEIGHT, spacing } from '../../../theme';
 import { ProductTile } from '../ProductTile';
 import { SectionHeading } from './SectionHeading';
 
 const TILE_WIDTH = 100;
-const IMAGE_HEIGHT = 60;
 
 /** Returns the recently sold products, then others by name, up to `RECENT_PRODUCT_COUNT`. */
 function selectTileProducts(index: CatalogIndex, recentIds: readonly string[]): Product[] {
@@ -22,6 +21,7 @@ function selectTileProducts(index: CatalogIndex, recentIds: readonly string[]): 
 }
 
 export function QuickAddTiles({ onShowAll }: { onShowAll: () => void }): ReactNode {
+  const imageHeight = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 40 : 60;
   const recentIds = useSessionStore('recentProducts', (state) => state.productIds);
   const isLoading = useSessionStore('catalog', (state) => state.firstSync.status === 'loading');
   const products = useCatalogValue(
@@ -35,11 +35,12 @@ export function QuickAddTiles({ onShowAll }: { onShowAll: () => void }): ReactNo
         title={t(recentIds.length > 0 ? 'checkout.tiles.recent' : 'checkout.tiles.suggested')}
         action={{ label: t('checkout.tiles.all'), onPress: onShowAll }}
       />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      {/* The key scrolls back to the newest tile after a sale. */}
+      <ScrollView key={recentIds.join()} horizontal showsHorizontalScrollIndicator={false}>
         <Row gap="sm" align="stretch" style={styles.tiles}>
           {products.map((product) => (
             <View key={product.id} style={styles.tile}>
-              <ProductTile product={product} imageHeight={IMAGE_HEIGHT} />
+              <ProductTile product={product} imageHeight={imageHeight} />
             </View>
           ))}
           {products.length === 0 &&

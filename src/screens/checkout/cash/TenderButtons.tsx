@@ -1,4 +1,5 @@
 import { suggestTenders } from '@snaptill/domain';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -9,7 +10,7 @@ import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../../theme';
 
 /** Approximate widths in points: a character of a tender, and the Exact button. */
 const CHARACTER_WIDTH = 8;
-const EXACT_WIDTH = 56;
+const EXACT_WIDTH = 88;
 const MAX_FONT_SCALE = 1.5;
 
 interface TenderButtonsProps {
@@ -43,6 +44,7 @@ export function TenderButtons({
     <Row gap="xs" align="stretch" style={styles.row}>
       <Button
         label={t('checkout.cash.exact')}
+        icon={ArrowRight}
         size="small"
         onPress={onExact}
         style={styles.exact}

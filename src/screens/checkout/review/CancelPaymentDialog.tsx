@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, Column, Dialog, Text } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
+import { spacing } from '../../../theme';
 
 interface CancelPaymentDialogProps {
   onConfirm: () => void;
@@ -17,7 +18,7 @@ export function CancelPaymentDialog({ onConfirm, onClose }: CancelPaymentDialogP
       <Text variant="rowBody" color="textSecondary">
         {t(`checkout.payment.confirmCancel.${isOnline ? 'message' : 'offlineMessage'}`)}
       </Text>
-      <Column gap="sm">
+      <Column gap="sm" style={{ marginTop: spacing.sm }}>
         <Button
           label={t('checkout.payment.confirmCancel.confirm')}
           variant="danger"

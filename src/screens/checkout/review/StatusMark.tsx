@@ -9,10 +9,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Icon, type IconComponent } from '../../../components/ui';
-import { radius, toneColors, useTheme, type Tone } from '../../../theme';
+import { radius, SHORT_SCREEN_HEIGHT, toneColors, useTheme, type Tone } from '../../../theme';
 
 const PULSE_DURATION_MS = 1_600;
-const SHORT_SCREEN_HEIGHT = 700;
 /** The diameter of the solid disc, as a fraction of the mark's. */
 const DISC_SCALE = 0.6;
 

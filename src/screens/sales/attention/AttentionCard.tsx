@@ -16,6 +16,7 @@ import {
 import { useAction } from '../../../hooks/useAction';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { t } from '../../../i18n';
+import { spacing } from '../../../theme';
 
 interface AttentionCardProps {
   kind: 'payment' | 'refund';
@@ -98,7 +99,7 @@ export function AttentionCard(props: AttentionCardProps): ReactNode {
         <Text variant="rowBody" color="textSecondary">
           {t(`sales.attention.${kind}.instructions`, { amount, time })}
         </Text>
-        <Column gap="sm">
+        <Column gap="sm" style={{ marginTop: spacing.sm }}>
           <Button
             label={t(`sales.attention.${kind}.yes`)}
             variant="secondary"

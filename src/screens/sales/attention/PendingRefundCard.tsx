@@ -35,7 +35,7 @@ export function PendingRefundCard({ refund, onOpen }: PendingRefundCardProps): R
     <AttentionCard
       kind="refund"
       icon={Undo}
-      title={t('sales.attention.refund.title')}
+      title={t(`sales.attention.refund.${needsManualResult ? 'manualTitle' : 'title'}`)}
       message={t(`sales.attention.refund.${needsManualResult ? 'manualMessage' : 'message'}`)}
       amount={amount}
       time={formatLocalDateTime(refund.createdAt, refund.utcOffsetMinutes, money.locale)}

@@ -8,10 +8,15 @@ import { t } from '../../../i18n';
 import { getSaleAppearance } from '../getSaleAppearance';
 import { StatusHero, type StatusHeroProps } from '../StatusHero';
 
+function describeCharge({ attempts, hasUnresolvedAttempt }: Transaction): string {
+  if (attempts.some(({ status }) => status === 'reversing' || status === 'not_reversed')) {
+    return t('sales.receipt.charged');
+  }
+  return t(hasUnresolvedAttempt ? 'sales.receipt.notConfirmed' : 'sales.receipt.notPaid');
+}
+
 function describeUnpaidSale(sale: Transaction): string {
-  const mayBeCharged =
-    sale.hasUnresolvedAttempt || sale.attempts.some(({ status }) => status === 'not_reversed');
-  const outcome = t(mayBeCharged ? 'sales.receipt.notConfirmed' : 'sales.receipt.notPaid');
+  const outcome = describeCharge(sale);
   return sale.status === 'declined' && sale.declineReason
     ? `${t(`sales.declineReasons.${sale.declineReason}`)}\n${outcome}`
     : outcome;

@@ -36,6 +36,7 @@ export function RefundLines({ sale, draft }: RefundLinesProps): ReactNode {
       <View key={lineIndex} style={styles.row}>
         <AmountRow
           label={name}
+          labelLineCount={3}
           detail={detail}
           value={money.format(unitPriceMinor * refundableQty)}
         />

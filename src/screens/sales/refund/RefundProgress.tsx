@@ -61,8 +61,9 @@ export function RefundProgress({ sale, flow }: RefundProgressProps): ReactNode {
   const resend = useAction(() => resendRefund(sale.id), showErrorToast);
   const discard = useAction(() => discardRefund(sale.id), showErrorToast);
   const phase = getRefundPhase(flow);
-  const title = t(`sales.refund.${phase}Title`);
   const { refund } = flow;
+  const isManual = phase === 'pending' && refund?.terminalId === undefined;
+  const title = t(`sales.refund.${isManual ? 'manual' : phase}Title`);
   useAnnouncement(title);
 
   const footer =
