@@ -10,7 +10,8 @@ import { spacing } from '../../../theme';
 export function SalesListFooter(): ReactNode {
   const isOnline = useIsOnline();
   const { status, hasMore, retryLoad } = useSessionStore('salesHistory', (state) => state);
-  if (status === 'ready' && !hasMore) return null;
+  // An idle skeleton would animate for as long as the tab is mounted, also behind other tabs.
+  if (status === 'ready' && (!hasMore || isOnline)) return null;
 
   return (
     <View style={styles.footer}>
