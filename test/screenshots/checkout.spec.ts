@@ -1,27 +1,26 @@
 import type { Page } from '@playwright/test';
 
 import { expirePayment } from '../support/checkout/expirePayment';
-import { expect, getButton, getTab, LONG_PRODUCT_NAME, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  getTab,
+  LONG_PRODUCT_NAME,
+  pressButtons,
+  test,
+} from './support/fixtures';
 import { showJarToCamera } from './support/showJarToCamera';
 
 const CART_PRODUCT_NAMES = ['Baguette', 'Blueberry muffin', 'Blueberry muffin', 'Butter croissant'];
 
-function pressButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).click();
-}
-
-async function pressButtons(page: Page, names: string[]) {
-  for (const name of names) await pressButton(page, name);
-}
-
 async function fillCart(page: Page, isSmall: boolean) {
   await getTab(page, 'Checkout').click();
   const names = isSmall ? [LONG_PRODUCT_NAME, ...CART_PRODUCT_NAMES] : CART_PRODUCT_NAMES;
-  for (const name of names) await pressButton(page, `Add ${name}`);
+  for (const name of names) await pressButtons(page, `Add ${name}`);
 }
 
 async function startCardPayment(page: Page) {
-  await pressButton(page, 'Collect payment');
+  await pressButtons(page, 'Collect payment');
   await expect(page.getByText('Waiting for card')).toBeVisible();
 }
 
@@ -48,37 +47,37 @@ test('cart', async ({ page, signIn, capture, isSmall }) => {
   await capture('cart-empty');
   await fillCart(page, isSmall);
   await capture('cart');
-  await pressButton(page, /^Quantity of Baguette/);
+  await pressButtons(page, /^Quantity of Baguette/);
   await page.getByLabel('Quantity', { exact: true }).fill('12000');
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
   await capture('quantity-invalid');
-  await pressButton(page, 'Remove from cart');
+  await pressButtons(page, 'Remove from cart');
   await page.getByText('Total', { exact: true }).scrollIntoViewIfNeeded();
   await capture('cart-undo');
 
-  await pressButton(page, 'Custom amount');
-  await pressButton(page, 'Add to cart');
+  await pressButtons(page, 'Custom amount');
+  await pressButtons(page, 'Add to cart');
   await capture('custom-amount-zero');
-  await pressButtons(page, isSmall ? [...'99999999'] : ['4', '5', '0']);
+  await pressButtons(page, ...(isSmall ? '99999999' : '450'));
   await page.getByLabel('Note').fill('Gift wrapping');
   await capture('custom-amount');
-  await pressButton(page, 'Add to cart');
+  await pressButtons(page, 'Add to cart');
   await capture('cart-custom-amount');
 });
 
 test('picker', async ({ page, signIn, capture, isSmall }) => {
   await signIn('demo');
   await fillCart(page, isSmall);
-  await pressButton(page, 'All products');
+  await pressButtons(page, 'All products');
   await capture('picker');
-  await pressButton(page, 'Drinks');
+  await pressButtons(page, 'Drinks');
   await capture('picker-category');
   const searchField = page.getByLabel('Name, SKU or barcode', { exact: true });
   await searchField.fill('beans');
   await capture('picker-no-results');
   await searchField.fill('4006381333931');
   await searchField.press('Enter');
-  await pressButton(page, 'All');
+  await pressButtons(page, 'All');
   await capture('picker-unknown-code');
 });
 
@@ -87,19 +86,19 @@ test('new account', async ({ page, signIn, capture }) => {
   await getTab(page, 'Checkout').click();
   await expect(page.getByRole('button', { name: 'Charge an amount' })).toBeVisible();
   await capture('no-products');
-  await pressButton(page, 'Search products');
+  await pressButtons(page, 'Search products');
   await expect(page.getByLabel('Name, SKU or barcode', { exact: true })).toBeFocused();
   await capture('picker-no-products');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Charge an amount');
-  await pressButtons(page, ['8', '00', 'Add to cart', 'Review']);
+  await pressButtons(page, 'Close');
+  await pressButtons(page, 'Charge an amount');
+  await pressButtons(page, '8', '00', 'Add to cart', 'Review');
   await capture('review-no-terminal');
 });
 
 test('free sale', { tag: '@not-small' }, async ({ page, signIn, capture }) => {
   await signIn('empty', (seller) => seller.addProducts([{ name: 'Sample', priceMinor: 0 }]));
   await getTab(page, 'Checkout').click();
-  await pressButtons(page, ['Add Sample', 'Review']);
+  await pressButtons(page, 'Add Sample', 'Review');
   await capture('review-zero-total');
 });
 
@@ -109,7 +108,7 @@ test('scanner', async ({ page, signIn, capture }) => {
   const { products } = await signIn('demo');
   await getTab(page, 'Checkout').click();
   await getButton(page, 'Add Baguette').waitFor();
-  await pressButton(page, 'Scan barcodes');
+  await pressButtons(page, 'Scan barcodes');
   await capture('scan');
   await showBarcode(page, products.find((product) => product.barcode)!.barcode!);
   await expect(page.getByText('Move it away and back')).toBeVisible();
@@ -123,7 +122,7 @@ test('camera denied', async ({ page, signIn, capture }) => {
   await page.addInitScript(`navigator.permissions.query = async () => ({ state: 'denied' });`);
   await signIn('empty');
   await getTab(page, 'Checkout').click();
-  await pressButton(page, 'Scan barcodes');
+  await pressButtons(page, 'Scan barcodes');
   await capture('scan-denied');
 });
 
@@ -133,18 +132,18 @@ test('card payment', async ({ page, signIn, capture, terminal, isSmall }) => {
     expect(() => terminal.pressButton(terminalId, button)).toPass();
   await terminal.setBehavior(terminalId, { payment: 'manual' });
   await fillCart(page, isSmall);
-  await pressButton(page, 'Review');
+  await pressButtons(page, 'Review');
   await expect(getButton(page, 'Collect payment')).toBeEnabled();
   await capture('review');
   await startCardPayment(page);
   await capture('waiting');
-  await pressButton(page, 'Cancel');
+  await pressButtons(page, 'Cancel');
   await capture('confirm-cancel');
-  await pressButton(page, 'Keep waiting');
+  await pressButtons(page, 'Keep waiting');
   await answerTerminal('decline');
   await expect(page.getByRole('heading', { name: 'Declined' })).toBeVisible();
   await capture('declined');
-  await pressButton(page, 'Retry');
+  await pressButtons(page, 'Retry');
   await answerTerminal('approve');
   await page.getByRole('heading', { name: 'Approved' }).waitFor();
   await capture('approved');
@@ -155,7 +154,7 @@ test('lost connection', async ({ page, context, signIn, capture, terminal, isSma
   const { terminalId } = await signIn('demo');
   await terminal.setBehavior(terminalId, { payment: 'manual' });
   await fillCart(page, isSmall);
-  await pressButton(page, 'Review');
+  await pressButtons(page, 'Review');
   await startCardPayment(page);
   await expect
     .poll(() => terminal.listOperations(terminalId))
@@ -163,7 +162,7 @@ test('lost connection', async ({ page, context, signIn, capture, terminal, isSma
   await context.setOffline(true);
   await expect(page.getByText("You're offline")).toBeVisible();
   await capture('waiting-offline');
-  await pressButtons(page, ['Cancel', 'Cancel payment']);
+  await pressButtons(page, 'Cancel', 'Cancel payment');
   await capture('cancel-queued');
   await page.getByText("The cancellation isn't confirmed yet").waitFor({ state: 'hidden' });
   await capture('review-offline');
@@ -177,16 +176,16 @@ test('unknown outcome', async ({ page, signIn, capture, terminal, isSmall }) => 
   const seller = await signIn('demo');
   await terminal.setBehavior(seller.terminalId, { payment: 'silent' });
   await fillCart(page, isSmall);
-  await pressButton(page, 'Review');
+  await pressButtons(page, 'Review');
   await startCardPayment(page);
   await expirePayment(seller.uid);
   await expect(page.getByText('Terminal did not respond')).toBeVisible();
   await capture('no-response');
   // An unanswered call holds each of the next two states on screen.
   await page.route(/\/(collect|cancel)Payment$/, () => {});
-  await pressButton(page, 'Retry');
+  await pressButtons(page, 'Retry');
   await capture('checking');
-  await pressButtons(page, ['Cancel', 'Cancel payment']);
+  await pressButtons(page, 'Cancel', 'Cancel payment');
   await capture('cancelling');
   await terminal.setBehavior(seller.terminalId, { payment: 'approve' });
 });
@@ -194,9 +193,9 @@ test('unknown outcome', async ({ page, signIn, capture, terminal, isSmall }) => 
 test('cash', async ({ page, signIn, capture, isSmall }) => {
   await signIn('demo');
   await fillCart(page, isSmall);
-  await pressButtons(page, ['Review', 'Cash']);
+  await pressButtons(page, 'Review', 'Cash');
   await capture('cash');
-  await pressButtons(page, ['5', '00']);
+  await pressButtons(page, '5', '00');
   await capture('cash-short');
   await page.getByRole('button', { name: /^€/ }).last().click();
   await capture('cash-change');

@@ -2,20 +2,16 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, getTab, LONG_PRODUCT_NAME, test } from './support/fixtures';
-
-function press(page: Page, name: string | RegExp) {
-  return getButton(page, name).click();
-}
+import { expect, getTab, LONG_PRODUCT_NAME, pressButtons, test } from './support/fixtures';
 
 async function openScreen(page: Page, name: string) {
   await getTab(page, 'Profile').click();
-  await press(page, name);
+  await pressButtons(page, name);
 }
 
 async function chooseFile(page: Page, name: string, lines: string[]) {
   const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose file');
+  await pressButtons(page, 'Choose file');
   const buffer = Buffer.from(lines.join('\n'));
   await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer });
 }
@@ -51,7 +47,7 @@ test('import', async ({ page, signIn, capture }) => {
   await page.getByRole('button', { name: 'Match more columns' }).scrollIntoViewIfNeeded();
   await capture('columns-end');
 
-  await press(page, 'Preview import');
+  await pressButtons(page, 'Preview import');
   await expect(page.getByText('Prices are taken to include tax')).toBeVisible();
   await capture('preview');
   for (const group of ['Rejected', 'New', 'Updated']) {
@@ -60,7 +56,7 @@ test('import', async ({ page, signIn, capture }) => {
     await capture(`preview-${group.toLowerCase()}`);
   }
 
-  await press(page, /^Import \d+ products/);
+  await pressButtons(page, /^Import \d+ products/);
   await expect(page.getByText('Import complete')).toBeVisible();
   await capture('result');
 });
@@ -79,12 +75,12 @@ test('import with unknown columns', async ({ page, context, signIn, capture }) =
   await capture('columns-number-format');
 
   await page.getByTestId('picker-Number format').selectOption(',');
-  await press(page, 'Preview import');
+  await pressButtons(page, 'Preview import');
   await getTab(page, 'Rejected').click();
   await capture('preview-empty-group');
 
   await context.setOffline(true);
-  await press(page, 'Import 2 products');
+  await pressButtons(page, 'Import 2 products');
   await expect(page.getByText('Import complete')).toBeVisible();
   await capture('result-offline');
 });
@@ -94,13 +90,13 @@ test('import progress', { tag: '@not-small' }, async ({ page, signIn, capture })
   await openScreen(page, 'Import products');
   const lines = Array.from({ length: 2000 }, (_item, index) => `Button ${index},0.40`);
   await chooseFile(page, 'haberdashery.csv', ['Name,Price', ...lines]);
-  await press(page, 'Preview import');
+  await pressButtons(page, 'Preview import');
   // Each upload fails after a delay, which slows the import and keeps it out of the emulator.
   await page.route(/documents:(batchGet|commit)/, async (route) => {
     await setTimeout(3_000);
     await route.abort();
   });
-  await press(page, 'Import 2,000 products');
+  await pressButtons(page, 'Import 2,000 products');
   await expect(page.getByText(/^[1-9]\d%$/)).toBeVisible({ timeout: 60_000 });
   await capture('progress');
 
@@ -112,9 +108,9 @@ test('import progress', { tag: '@not-small' }, async ({ page, signIn, capture })
   await expect(page.getByText('Import paused')).toBeVisible({ timeout: 60_000 });
   await capture('progress-paused');
 
-  await press(page, 'Stop import');
+  await pressButtons(page, 'Stop import');
   await capture('stop-confirmation');
-  await press(page, 'Stop import');
+  await pressButtons(page, 'Stop import');
   await expect(page.getByText('Import stopped')).toBeVisible({ timeout: 60_000 });
   await capture('result-stopped');
 });
@@ -138,7 +134,17 @@ test('export', async ({ page, context, signIn, capture }) => {
 test('export with nothing to export', async ({ page, signIn, capture }) => {
   await signIn('empty');
   await openScreen(page, 'Export');
-  await press(page, 'Export sales');
+  await pressButtons(page, 'Export sales');
   await expect(page.getByText('No sales in this period')).toBeVisible();
   await capture('export-empty');
+});
+
+test('export with an unsynced sale', async ({ page, signIn, capture }) => {
+  await signIn('empty', (seller) => seller.addProducts([{ name: 'Tea' }]));
+  await page.route('**/recordCashSale', () => {});
+  await getTab(page, 'Checkout').click();
+  await pressButtons(page, 'Add Tea', 'Review', 'Cash', 'Exact', 'New sale');
+  await openScreen(page, 'Export');
+  await page.getByText("hasn't synced yet").scrollIntoViewIfNeeded();
+  await capture('export-unsynced');
 });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getAdminFirestore } from '../support/emulator';
 import { deleteServerProducts } from '../sync/support/devices';
 import { expect, getButton, test } from './support/fixtures';
+import { showJarToCamera } from './support/showJarToCamera';
 
 function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
@@ -92,6 +93,15 @@ test('product', async ({ page, context, signIn, capture, isSmall }) => {
   await getField(page, 'Search name, SKU or barcode').fill(isSmall ? '' : 'le');
   await expect(getButton(page, /Waiting to sync$/)).toBeVisible();
   await capture('list-pending');
+});
+
+test('barcode scanner', async ({ page, signIn, capture }) => {
+  await showJarToCamera(page);
+  await signIn('empty');
+  await getButton(page, 'Add manually').click();
+  await getButton(page, 'Scan barcode').click();
+  await expect(page.getByText('Point the camera at a barcode')).toBeVisible();
+  await capture('form-scanner');
 });
 
 test('deleted on another device', { tag: '@not-small' }, async ({ page, signIn, capture }) => {

@@ -14,7 +14,8 @@ import { expect, getTab, test } from './support/fixtures';
 const NOT_SMALL = { tag: '@not-small' };
 const FIRESTORE_LISTEN_URL = '**/Listen/channel*';
 
-function press(page: Page, name: string | RegExp) {
+/** Unlike `pressButtons`, this takes the first match, which in a list is the newest sale. */
+function pressFirstButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
@@ -45,7 +46,7 @@ function recordThreeLineSale(seller: Seller, paymentMethod: 'card' | 'cash') {
 
 async function openReceipt(page: Page, receiptNumber: number | undefined) {
   await getTab(page, 'Sales').click();
-  await press(page, new RegExp(`#${receiptNumber}$`));
+  await pressFirstButton(page, new RegExp(`#${receiptNumber}$`));
   await waitForText(page, `Receipt #${receiptNumber}`);
 }
 
@@ -54,13 +55,13 @@ test('list and report', async ({ page, signIn, capture }) => {
   await getTab(page, 'Sales').click();
   await waitForText(page, 'Takings');
   await capture('today');
-  await press(page, '30 days');
+  await pressFirstButton(page, '30 days');
   await capture('30-days');
   await scrollDown(page, 900);
   await capture('list');
   await scrollDown(page, -900);
-  await press(page, '7 days');
-  await press(page, 'Open the sales report');
+  await pressFirstButton(page, '7 days');
+  await pressFirstButton(page, 'Open the sales report');
   await capture('report');
   await scrollDown(page, 620);
   await capture('report-breakdown');
@@ -75,9 +76,9 @@ test('empty, then two currencies', async ({ page, signIn, capture }) => {
   await seedCardSale(seller, 'declined', { status: 'declined', declineReason: 'card_refused' });
   await waitForText(page, 'No sales in this period');
   await capture('no-takings');
-  await press(page, 'Open the sales report');
+  await pressFirstButton(page, 'Open the sales report');
   await capture('report-empty');
-  await press(page, 'Back');
+  await pressFirstButton(page, 'Back');
 
   const lines = [{ nameSnapshot: 'Postcard', unitPriceMinor: 250, qty: 2, taxSnapshot: [] }];
   const sale = await recordSale(seller.uid, { time: Date.now(), paymentMethod: 'cash', lines });
@@ -110,8 +111,8 @@ test('loading, offline and error', NOT_SMALL, async ({ page, context, signIn, ca
   await context.setOffline(true);
   await waitForText(page, "You're offline");
   await capture('offline');
-  await press(page, /, Paid, /);
-  await press(page, 'Refund');
+  await pressFirstButton(page, /, Paid, /);
+  await pressFirstButton(page, 'Refund');
   await capture('refund-offline');
 
   await context.setOffline(false);
@@ -128,28 +129,28 @@ test('needs attention', async ({ page, signIn, capture }) => {
   const seller = await signIn('demo');
   await getTab(page, 'Sales').click();
   await seedCardSale(seller, 'declined', { status: 'declined', declineReason: 'card_refused' });
-  await press(page, /Gift hamper.*Declined/);
+  await pressFirstButton(page, /Gift hamper.*Declined/);
   await capture('receipt-declined');
-  await press(page, 'Back');
+  await pressFirstButton(page, 'Back');
 
   await seedCardSale(seller, 'not_reversed', { status: 'cancelled', notice: 'reversal_failed' });
   await waitForText(page, 'Refund this card on the terminal');
   await capture('notice');
-  await press(page, 'View sale');
+  await pressFirstButton(page, 'View sale');
   await capture('receipt-cancelled');
-  await press(page, 'Back');
+  await pressFirstButton(page, 'Back');
 
   await seedCardSale(seller, 'open', { status: 'awaiting_payment' });
-  await press(page, /^Waiting for card/);
+  await pressFirstButton(page, /^Waiting for card/);
   await capture('receipt-awaiting');
-  await press(page, 'Back');
+  await pressFirstButton(page, 'Back');
 
   const unknownOutcome = { declineReason: 'no_response', notice: 'needs_manual_check' } as const;
   await seedCardSale(seller, 'open', { status: 'declined', ...unknownOutcome });
-  await press(page, 'OK');
+  await pressFirstButton(page, 'OK');
   await scrollDown(page, -2_000);
   await capture('needs-attention');
-  await press(page, 'Record result');
+  await pressFirstButton(page, 'Record result');
   await capture('record-result');
 });
 
@@ -157,27 +158,27 @@ test('new sale', async ({ page, context, signIn, capture }) => {
   await signIn('demo');
   async function reviewOrder() {
     await getTab(page, 'Checkout').click();
-    await press(page, /^Add (?!products)/);
-    await press(page, /^Review/);
+    await pressFirstButton(page, /^Add (?!products)/);
+    await pressFirstButton(page, /^Review/);
   }
 
   await reviewOrder();
-  await press(page, 'Collect payment');
+  await pressFirstButton(page, 'Collect payment');
   await waitForText(page, 'Paid by card');
   await capture('receipt-card');
-  await press(page, 'New sale');
+  await pressFirstButton(page, 'New sale');
 
   await context.setOffline(true);
   await reviewOrder();
-  await press(page, 'Cash');
-  await press(page, /^€[\d,]+\.00/);
+  await pressFirstButton(page, 'Cash');
+  await pressFirstButton(page, /^€[\d,]+\.00/);
   await page.getByRole('button', { name: 'Complete sale' }).click();
   await waitForText(page, 'Saved on this phone');
   await capture('receipt-cash-offline');
-  await press(page, 'Email receipt');
+  await pressFirstButton(page, 'Email receipt');
   await capture('email-offline');
-  await press(page, 'Close');
-  await press(page, 'New sale');
+  await pressFirstButton(page, 'Close');
+  await pressFirstButton(page, 'New sale');
   await getTab(page, 'Sales').click();
   await capture('unsynced');
 });
@@ -186,28 +187,28 @@ test('email and share', async ({ page, signIn, capture }) => {
   const sale = await recordThreeLineSale(await signIn('demo'), 'card');
   await openReceipt(page, sale.receiptNumber);
   await capture('receipt');
-  await press(page, 'Email receipt');
+  await pressFirstButton(page, 'Email receipt');
   const field = page.getByLabel("Customer's email");
   await field.fill('sam@');
-  await press(page, 'Send receipt');
+  await pressFirstButton(page, 'Send receipt');
   await capture('email-invalid');
 
   await field.fill(`sam@${REJECTED_DOMAIN}`);
   const release = await delayRequests(page, '**/emailReceipt');
-  await press(page, 'Send receipt');
+  await pressFirstButton(page, 'Send receipt');
   await capture('email-sending');
   release();
   await waitForText(page, "The email couldn't be sent");
   await capture('email-failed');
 
   await field.fill('sam@example.com');
-  await press(page, 'Send receipt');
+  await pressFirstButton(page, 'Send receipt');
   await waitForText(page, 'Receipt sent');
   await capture('email-sent');
-  await press(page, 'Done');
+  await pressFirstButton(page, 'Done');
 
   const popup = page.waitForEvent('popup');
-  await press(page, 'Share');
+  await pressFirstButton(page, 'Share');
   await capture('shared-document', await popup);
 });
 
@@ -215,32 +216,32 @@ test('refund', async ({ page, signIn, capture, terminal }) => {
   const seller = await signIn('demo');
   const sale = await recordThreeLineSale(seller, 'card');
   async function confirmRefund() {
-    await press(page, /^Refund €/);
-    await press(page, 'Confirm refund');
+    await pressFirstButton(page, /^Refund €/);
+    await pressFirstButton(page, 'Confirm refund');
   }
 
   await openReceipt(page, sale.receiptNumber);
-  await press(page, 'Refund');
+  await pressFirstButton(page, 'Refund');
   await capture('refund-whole');
-  await press(page, 'Choose items');
-  await press(page, /^Increase/);
-  await press(page, /^Quantity of/);
+  await pressFirstButton(page, 'Choose items');
+  await pressFirstButton(page, /^Increase/);
+  await pressFirstButton(page, /^Quantity of/);
   await capture('refund-quantity');
-  await press(page, 'Cancel');
+  await pressFirstButton(page, 'Cancel');
   await page.getByRole('switch', { name: 'Return to stock' }).click();
   await capture('refund-items');
 
   await terminal.setBehavior(seller.terminalId, { reversal: 'manual' });
-  await press(page, /^Refund €/);
+  await pressFirstButton(page, /^Refund €/);
   await capture('refund-confirm');
-  await press(page, 'Confirm refund');
+  await pressFirstButton(page, 'Confirm refund');
   await expect.poll(() => terminal.listOperations(seller.terminalId)).toHaveLength(1);
   await capture('refund-waiting');
   await terminal.pressButton(seller.terminalId, 'decline');
   await waitForText(page, 'Refund failed');
   await capture('refund-failed');
 
-  await press(page, 'Try again');
+  await pressFirstButton(page, 'Try again');
   await page.route('**/refundSale', (route) => route.abort());
   await confirmRefund();
   await waitForText(page, 'Connection lost');
@@ -249,20 +250,20 @@ test('refund', async ({ page, signIn, capture, terminal }) => {
   await terminal.setBehavior(seller.terminalId, { reversal: 'approve' });
   // A failed call makes the app reconnect, and it refuses to send while that lasts.
   await expect(async () => {
-    await press(page, 'Try again');
+    await pressFirstButton(page, 'Try again');
     await expect(page.getByText('Connection lost')).toBeHidden({ timeout: 1_000 });
   }).toPass();
   await waitForText(page, 'Returned to stock');
   await capture('refund-done');
-  await press(page, 'Done');
+  await pressFirstButton(page, 'Done');
   await capture('receipt-partly-refunded');
   await scrollDown(page, 2_000);
   await capture('receipt-refunds');
 
   // Without a reference the server cannot reverse the charge, so the refund stays pending.
   await getAdminFirestore().doc(`transactions/${sale.id}`).update({ paymentRef: '' });
-  await press(page, 'Refund');
+  await pressFirstButton(page, 'Refund');
   await confirmRefund();
-  await waitForText(page, 'Outcome unknown');
+  await waitForText(page, 'Refund on the terminal');
   await capture('refund-unknown');
 });

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../../dev/stack/paths';
-import { test as base } from '../../e2e/support/fixtures';
+import { getButton, test as base } from '../../e2e/support/fixtures';
 import { addExtremeValues } from './addExtremeValues';
 
 export { expect, getButton, getTab } from '../../e2e/support/fixtures';
@@ -13,6 +13,11 @@ export { LONG_PRODUCT_NAME } from './addExtremeValues';
 const TRANSITION_MS = 500;
 
 const SAFE_AREA_INSETS = { regular: { top: 47, bottom: 34 }, small: { top: 20, bottom: 0 } };
+
+/** Presses the buttons named `names`, in order. */
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await getButton(page, name).click();
+}
 
 interface Fixtures {
   /** True in the `small` project, whose demo shop also has the values of `addExtremeValues`. */
