@@ -6,10 +6,8 @@ import {
   signInWithCredential,
   type Auth,
 } from 'firebase/auth';
-import { createElement } from 'react';
 import { AccessibilityInfo, TextInput } from 'react-native';
 
-import { App } from '../../src/App';
 import { createDevice } from '../../src/services/device/createDevice';
 import { DEV_PROVIDER_ID } from '../accounts/devOidcConfig';
 import { createBrowserCsvFiles } from '../standIns/csv/createBrowserCsvFiles';
@@ -17,6 +15,7 @@ import { createBrowserPdfSharer } from '../standIns/pdf/createBrowserPdfSharer';
 import { createBrowserPhotoStore } from '../standIns/photos/createBrowserPhotoStore';
 import { createBrowserStorage } from '../standIns/storage/createBrowserStorage';
 import { createDevServices } from './createDevServices';
+import { createPreviewRoot } from './createPreviewRoot';
 import { findStack } from './findStack';
 
 /** Shows the app at a phone's width, and hides the focus ring that a phone's text fields lack. */
@@ -62,6 +61,7 @@ export async function startInBrowser(): Promise<void> {
     csvFiles: createBrowserCsvFiles(),
     pdfSharer: createBrowserPdfSharer(),
   });
+  const root = createPreviewRoot(services, new URLSearchParams(location.search).get('state'));
   await signInFromUrl(services.firebase.auth);
-  registerRootComponent(() => createElement(App, { services }));
+  registerRootComponent(() => root);
 }
