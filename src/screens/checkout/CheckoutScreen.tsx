@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, IconButton, Row, SearchButton } from '../../components/ui';
@@ -25,6 +26,8 @@ export function CheckoutScreen(): ReactNode {
     (state) => state.itemCount > 0 || state.removal !== undefined,
   );
   const openReview = (): void => navigation.navigate('ReviewOrder');
+  // The sheet is drawn above the navigator, so it would cover a screen that a dialog opens.
+  useFocusEffect(useCallback(() => () => setPickerMode(undefined), []));
 
   return (
     <Screen

@@ -48,7 +48,7 @@ export function PaymentProgress({
     ? t(`checkout.payment.failureReasons.${failureReason ?? 'not_sent'}`)
     : t(`checkout.payment.messages.${phase}`);
 
-  useAnnouncement(`${title}. ${message}`);
+  useAnnouncement(`${title}. ${message}`, 'high');
   useEffect(() => {
     if (isDeclined) void notificationAsync(NotificationFeedbackType.Error);
   }, [isDeclined]);

@@ -21,6 +21,7 @@ export function TerminalRow(): ReactNode {
         title={terminal?.label ?? t('checkout.order.noTerminal')}
         subtitle={t(terminal ? 'checkout.order.terminal' : 'checkout.order.noTerminalHint')}
         trailing={terminal && isAppOnline && <TerminalStatusBadge status={terminal.status} />}
+        valueText={terminal && isAppOnline ? t(`terminals.status.${terminal.status}`) : undefined}
         onPress={() => navigation.navigate('Terminals')}
       />
     </RowGroup>

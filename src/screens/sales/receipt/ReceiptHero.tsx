@@ -57,6 +57,6 @@ interface ReceiptHeroProps {
 
 export function ReceiptHero({ sale, isNewSale }: ReceiptHeroProps): ReactNode {
   const heroProps = getHeroProps(sale, isNewSale, useMoney(sale.currency));
-  useAnnouncement(isNewSale ? `${heroProps.title} ${heroProps.amount}` : undefined);
+  useAnnouncement(isNewSale ? `${heroProps.title} ${heroProps.amount}` : undefined, 'high');
   return <StatusHero {...heroProps} />;
 }

@@ -64,7 +64,7 @@ export function RefundProgress({ sale, flow }: RefundProgressProps): ReactNode {
   const { refund } = flow;
   const isManual = phase === 'pending' && refund?.terminalId === undefined;
   const title = t(`sales.refund.${isManual ? 'manual' : phase}Title`);
-  useAnnouncement(title);
+  useAnnouncement(title, 'high');
 
   const footer =
     phase === 'completed' ? (
