@@ -19,6 +19,7 @@ describe('findProducts', () => {
     ['berry', 'Strawberry Jam'],
     ['bens', 'Ben’s Rice'],
     ['t shirt', 'T-Shirt'],
+    ['tshirt', 'T-Shirt'],
     ['чай', 'Чай'],
     ['茶', '绿茶'],
     ['+', '=1+1'],

@@ -19,6 +19,13 @@ export function hasSameWords(left: Product, right: Product): boolean {
   return left.name === right.name && joinOtherFields(left) === joinOtherFields(right);
 }
 
+/** A hyphenated word also counts without its hyphens, so that `tshirt` finds "T-Shirt". */
+function getNameWords(normalizedName: string): string[] {
+  const words = splitWords(normalizedName);
+  if (!normalizedName.includes('-')) return words;
+  return [...new Set([...words, ...splitWords(normalizedName.replaceAll('-', ''))])];
+}
+
 function getOtherWords(product: Product): string[] {
   return splitWords(normalizeSearchText(joinOtherFields(product)));
 }
@@ -44,13 +51,13 @@ function removePosting(ordinals: number[] | undefined, ordinal: number): void {
 }
 
 export function addWords(words: WordIndex, { product, sortKey, ordinal }: CatalogEntry): void {
-  for (const word of splitWords(sortKey)) addPosting(words, word, 'inName', ordinal);
+  for (const word of getNameWords(sortKey)) addPosting(words, word, 'inName', ordinal);
   for (const word of getOtherWords(product)) addPosting(words, word, 'inOtherFields', ordinal);
 }
 
 /** Removes the postings that `addWords` added. The words stay in the vocabulary. */
 export function removeWords(words: WordIndex, { product, sortKey, ordinal }: CatalogEntry): void {
-  for (const word of splitWords(sortKey)) {
+  for (const word of getNameWords(sortKey)) {
     removePosting(words.postingsByWord.get(word)?.inName, ordinal);
   }
   for (const word of getOtherWords(product)) {
