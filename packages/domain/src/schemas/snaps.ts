@@ -25,7 +25,6 @@ export type SnapLedgerEntry = z.infer<typeof snapLedgerEntrySchema>;
 export const remoteSettingsSchema = z.object({
   scanAdThreshold: z.int().nonnegative().catch(DEFAULT_SCAN_AD_THRESHOLD),
 });
-export type RemoteSettings = z.infer<typeof remoteSettingsSchema>;
 
 export const productSuggestionSchema = z.object({
   name: z.string(),

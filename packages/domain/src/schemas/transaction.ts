@@ -76,7 +76,6 @@ export const paymentNoticeSchema = z.enum([
   'reversal_failed',
   'needs_manual_check',
 ]);
-export type PaymentNotice = z.infer<typeof paymentNoticeSchema>;
 
 export const transactionSchema = z.object({
   id: idSchema,
