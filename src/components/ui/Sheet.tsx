@@ -107,7 +107,12 @@ export function Sheet({ title, isOpen, onClose, isFullHeight, children }: SheetP
 }
 
 const useStyles = createStyles((colors) => ({
-  background: { backgroundColor: colors.background, borderRadius: radius.sheet },
+  background: {
+    backgroundColor: colors.background,
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   handle: { width: 40, backgroundColor: colors.borderStrong },
   fullHeightHeader: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   title: { flex: 1 },
