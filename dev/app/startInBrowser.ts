@@ -33,6 +33,14 @@ function addMissingNativeApis(): void {
   });
 }
 
+/** Follows only changes: without a network `navigator.onLine` is false, yet loopback is reachable. */
+function subscribeToNetwork(listener: (isConnected: boolean) => void): () => void {
+  const controller = new AbortController();
+  window.addEventListener('online', () => listener(true), { signal: controller.signal });
+  window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+  return () => controller.abort();
+}
+
 async function explainBrowserSettings(): Promise<void> {
   window.alert('On a phone this opens Settings. Here, allow the camera in the site settings.');
 }
@@ -56,7 +64,7 @@ export async function startInBrowser(): Promise<void> {
   const services = createDevServices(findStack(location.host), {
     persistence: browserLocalPersistence,
     storage: createBrowserStorage(),
-    device: { ...createDevice(), openSettings: explainBrowserSettings },
+    device: { ...createDevice(), subscribeToNetwork, openSettings: explainBrowserSettings },
     photos: await createBrowserPhotoStore(),
     csvFiles: createBrowserCsvFiles(),
     pdfSharer: createBrowserPdfSharer(),
