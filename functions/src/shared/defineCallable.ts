@@ -1,5 +1,6 @@
 import {
   endpoints,
+  toCallableData,
   type EndpointName,
   type EndpointRequest,
   type EndpointResponse,
@@ -32,7 +33,6 @@ export function defineCallable<Name extends EndpointName>(
     const result = response.parse(
       await handle(auth.uid, parsed.data as EndpointRequest<Name>, auth.token),
     );
-    // The callable protocol encodes undefined as null, which optional fields do not accept.
-    return JSON.parse(JSON.stringify(result)) as unknown;
+    return toCallableData(result);
   });
 }

@@ -1,4 +1,9 @@
-import { endpoints, type ApiErrorReason, type EndpointResponse } from '@snaptill/domain';
+import {
+  endpoints,
+  toCallableData,
+  type ApiErrorReason,
+  type EndpointResponse,
+} from '@snaptill/domain';
 import { FunctionsError, httpsCallable } from 'firebase/functions';
 
 import { AppError, type ErrorCode } from '../AppError';
@@ -43,8 +48,7 @@ export function createApi(
       const { response, timeoutSeconds } = endpoints[name];
       const timeout = (timeoutSeconds + TIMEOUT_MARGIN_SECONDS) * 1000;
       try {
-        // The callable protocol encodes undefined as null, which optional fields do not accept.
-        const data: unknown = JSON.parse(JSON.stringify(request));
+        const data = toCallableData(request);
         const result = await httpsCallable(functions, name, { timeout })(data);
         return response.parse(result.data) as EndpointResponse<typeof name>;
       } catch (cause) {

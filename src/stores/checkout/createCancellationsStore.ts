@@ -1,4 +1,4 @@
-import type { Order, Transaction } from '@snaptill/domain';
+import { orderSchema, type Order, type Transaction } from '@snaptill/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -6,7 +6,6 @@ import { getErrorMessage } from '../../i18n';
 import { getErrorCode, type ErrorCode } from '../../services/AppError';
 import type { SyncSession } from '../sync/SyncSession';
 import { createPoller } from './createPoller';
-import { orderSchema } from './draft';
 
 const CANCELLATIONS_KEY = 'checkout/cancellations';
 

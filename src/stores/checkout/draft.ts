@@ -2,7 +2,7 @@ import {
   cashSaleSchema,
   declineReasonSchema,
   idSchema,
-  saleEndpoints,
+  orderSchema,
   type Order,
 } from '@snaptill/domain';
 import { z } from 'zod';
@@ -11,8 +11,6 @@ import { getUtcOffsetMinutes } from '../../services/device/getUtcOffsetMinutes';
 import { cartLineSchema, isSameLine, toTransactionLine } from './cartLines';
 
 export const DRAFT_KEY = 'checkout/draft';
-
-export const orderSchema = saleEndpoints.cancelPayment.request;
 
 /** `not_sent`: the server has no record of the request. */
 const failureReasonSchema = z.enum([...declineReasonSchema.options, 'not_sent']);

@@ -3,9 +3,7 @@ import { z } from 'zod';
 import { currencySchema, idSchema } from '../schemas/primitives';
 import { profileSchema } from '../schemas/profile';
 import { productSuggestionSchema } from '../schemas/snaps';
-import type { Endpoint } from './endpoint';
-
-const emptySchema = z.object({});
+import { emptySchema, type Endpoint } from './endpoint';
 
 export const emailAddressSchema = z.string().trim().max(254).pipe(z.email());
 

@@ -1,4 +1,6 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+
+export const emptySchema = z.object({});
 
 /** The contract of one callable function, shared by the server and the app. */
 export interface Endpoint {

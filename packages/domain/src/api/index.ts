@@ -5,6 +5,7 @@ import { saleEndpoints, type SaleErrorReason } from './saleEndpoints';
 
 export * from './accountEndpoints';
 export * from './saleEndpoints';
+export * from './toCallableData';
 
 export const endpoints = { ...accountEndpoints, ...saleEndpoints };
 

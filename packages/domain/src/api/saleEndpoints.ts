@@ -11,15 +11,14 @@ import {
 import { refundSchema, refundSelectionSchema } from '../schemas/refund';
 import { discoveredTerminalSchema, terminalSchema } from '../schemas/terminal';
 import { transactionLinesSchema, transactionSchema } from '../schemas/transaction';
-import type { Endpoint } from './endpoint';
+import { emptySchema, type Endpoint } from './endpoint';
 
-const emptySchema = z.object({});
 const terminalRequestSchema = z.object({ terminalId: idSchema });
 const transactionRequestSchema = z.object({ transactionId: idSchema });
 const refundRequestSchema = z.object({ refundId: idSchema });
 
 /** The reviewed cart. The server recomputes every total from `lines`. */
-const orderSchema = transactionRequestSchema.extend({
+export const orderSchema = transactionRequestSchema.extend({
   lines: transactionLinesSchema,
   currency: currencySchema,
   utcOffsetMinutes: utcOffsetSchema,
